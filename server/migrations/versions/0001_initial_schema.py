@@ -1,0 +1,122 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "items",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("subtype", sa.Text(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "weapon",
+                "armor",
+                "card",
+                "costume",
+                "usable",
+                "other",
+                name="itemcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("icon", sa.Text(), nullable=False),
+        sa.Column("slots", sa.Integer(), nullable=False),
+        sa.Column("weight", sa.Numeric(precision=8, scale=1), nullable=False),
+        sa.Column("equip_locations", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("card_effect", sa.Text(), nullable=True),
+        sa.Column("sprite_url", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("hit_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_subject", sa.Text(), nullable=False),
+        sa.Column("nickname", sa.Text(), nullable=False),
+        sa.Column("normalized_nickname", sa.Text(), nullable=False),
+        sa.Column("has_chosen_nickname", sa.Boolean(), nullable=False),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "ko", name="locale", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_moderator", sa.Boolean(), nullable=False),
+        sa.Column("banned_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notify_on_comment", sa.Boolean(), nullable=False),
+        sa.Column("notify_on_join_request", sa.Boolean(), nullable=False),
+        sa.Column("notify_on_join_answer", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
+        sa.UniqueConstraint("normalized_nickname", name=op.f("uq_users_normalized_nickname")),
+    )
+    op.create_table(
+        "auth_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_tokens")),
+    )
+    op.create_index(op.f("ix_auth_tokens_user_id"), "auth_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_not_self")),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_token_id", sa.Uuid(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="platform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_token_id"],
+            ["auth_tokens.id"],
+            name=op.f("fk_devices_auth_token_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_devices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("push_token", name=op.f("uq_devices_push_token")),
+    )
+    op.create_index(op.f("ix_devices_auth_token_id"), "devices", ["auth_token_id"], unique=False)
+    op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)

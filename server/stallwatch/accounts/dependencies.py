@@ -1,0 +1,60 @@
+"""Access rules of routes. A route that declares none of them is public."""
+
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from stallwatch.accounts.models import AuthToken, User
+from stallwatch.accounts.tokens import authenticate_token
+from stallwatch.dependencies import AppSettings, DatabaseSession
+from stallwatch.errors import ForbiddenError, UnauthorizedError
+
+_bearer_scheme = HTTPBearer(scheme_name="sessionToken", auto_error=False)
+
+
+class BannedError(ForbiddenError):
+    code = "banned"
+
+
+async def authenticate_request(
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(_bearer_scheme)],
+    session: DatabaseSession,
+    settings: AppSettings,
+) -> tuple[AuthToken, User]:
+    if credentials is None:
+        raise UnauthorizedError("The Authorization header has no bearer token")
+    return await authenticate_token(session, token=credentials.credentials, settings=settings)
+
+
+_Authentication = Annotated[tuple[AuthToken, User], Depends(authenticate_request)]
+
+
+async def get_current_token(authentication: _Authentication) -> AuthToken:
+    return authentication[0]
+
+
+async def get_member(authentication: _Authentication) -> User:
+    return authentication[1]
+
+
+CurrentToken = Annotated[AuthToken, Depends(get_current_token)]
+Member = Annotated[User, Depends(get_member)]
+
+
+async def get_unbanned_member(user: Member) -> User:
+    if user.is_banned:
+        raise BannedError(f"The account is banned until {user.banned_until}")
+    return user
+
+
+UnbannedMember = Annotated[User, Depends(get_unbanned_member)]
+
+
+async def get_moderator(user: UnbannedMember) -> User:
+    if not user.is_moderator:
+        raise ForbiddenError("The account is not a moderator")
+    return user
+
+
+Moderator = Annotated[User, Depends(get_moderator)]

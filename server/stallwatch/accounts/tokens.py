@@ -1,0 +1,52 @@
+"""Session tokens: a signed JWT that names a revocable `AuthToken` row."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from stallwatch.accounts.models import AuthToken, User
+from stallwatch.clock import get_current_time
+from stallwatch.errors import UnauthorizedError
+from stallwatch.settings import Settings
+
+ALGORITHM = "HS256"
+TOKEN_LIFETIME = timedelta(days=90)
+# Use renews a token at most this often, so that most requests write nothing.
+RENEWAL_INTERVAL = timedelta(days=1)
+
+
+async def issue_token(session: AsyncSession, *, user: User, settings: Settings) -> str:
+    auth_token = AuthToken(user_id=user.id, expires_at=get_current_time() + TOKEN_LIFETIME)
+    session.add(auth_token)
+    await session.flush()
+    claims = {"sub": str(user.id), "jti": str(auth_token.id)}
+    return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
+
+
+async def authenticate_token(
+    session: AsyncSession, *, token: str, settings: Settings
+) -> tuple[AuthToken, User]:
+    """Return the token's row and user, and renew it. The row holds the expiry, not the JWT."""
+    try:
+        claims = jwt.decode(
+            token, settings.secret_key.get_secret_value(), [ALGORITHM], options={"require": ["jti"]}
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("The bearer token is invalid") from error
+
+    now = get_current_time()
+    result = await session.execute(
+        select(AuthToken, User)
+        .join(User)
+        .where(AuthToken.id == UUID(claims["jti"]), AuthToken.expires_at > now)
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise UnauthorizedError("The bearer token is expired or revoked")
+    auth_token, user = row
+    if auth_token.expires_at < now + TOKEN_LIFETIME - RENEWAL_INTERVAL:
+        auth_token.expires_at = now + TOKEN_LIFETIME
+    return auth_token, user

@@ -1,0 +1,111 @@
+"""The `stallwatch` command."""
+
+import asyncio
+import json
+import signal
+import sys
+from contextlib import suppress
+from pathlib import Path
+from typing import Annotated, NoReturn
+
+import typer
+import uvicorn
+from pydantic import ValidationError
+from sqlalchemy.exc import DBAPIError
+
+from stallwatch.accounts import commands as account_commands
+from stallwatch.api import create_unconfigured_app
+from stallwatch.catalog import commands as catalog_commands
+from stallwatch.catalog.seed_catalog import load_seed_catalog
+from stallwatch.crawler import commands as crawler_commands
+from stallwatch.database import create_engine, create_session_factory
+from stallwatch.log_config import configure_logging
+from stallwatch.migration import upgrade_schema
+from stallwatch.settings import DatabaseSettings, Settings
+from stallwatch.worker import run_worker
+
+MAX_SOCKET_MESSAGE_BYTES = 4096
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(account_commands.cli)
+cli.add_typer(catalog_commands.cli)
+cli.add_typer(crawler_commands.cli)
+
+
+async def migrate_database(database_url: str) -> None:
+    engine = create_engine(database_url)
+    try:
+        await upgrade_schema(engine)
+        async with create_session_factory(engine).begin() as session:
+            await load_seed_catalog(session)
+    finally:
+        await engine.dispose()
+
+
+@cli.command()
+def migrate() -> None:
+    """Upgrade the schema, and load the starter catalog unless a full one was imported."""
+    asyncio.run(migrate_database(DatabaseSettings().database_url))
+    typer.echo("The database is up to date.")
+
+
+@cli.command()
+def serve(
+    port: Annotated[int, typer.Option(min=1, max=65535)],
+    host: str = "127.0.0.1",
+    workers: Annotated[int, typer.Option(min=1)] = 1,
+) -> None:
+    """Serve the HTTP and WebSocket API."""
+    trusted_proxies = Settings().trusted_proxies
+    uvicorn.run(
+        "stallwatch.api:create_app_from_environment",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_config=None,
+        access_log=False,
+        proxy_headers=bool(trusted_proxies),
+        forwarded_allow_ips=trusted_proxies,
+        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
+        timeout_graceful_shutdown=5,
+    )
+
+
+@cli.command()
+def worker() -> None:
+    """Run the crawl, matching, push and cleanup jobs."""
+    signal.signal(signal.SIGTERM, lambda *_: signal.raise_signal(signal.SIGINT))
+    with suppress(KeyboardInterrupt):
+        asyncio.run(run_worker(Settings()))
+
+
+@cli.command()
+def export_openapi(output: Path | None = None) -> None:
+    """Write the OpenAPI document to OUTPUT, or to standard output."""
+    document = json.dumps(create_unconfigured_app().openapi(), indent=2, ensure_ascii=False)
+    if output:
+        output.write_text(document + "\n", encoding="utf-8")
+    else:
+        typer.echo(document)
+
+
+def _exit_with_message(message: str) -> NoReturn:
+    typer.echo(message, err=True)
+    sys.exit(1)
+
+
+def main() -> None:
+    configure_logging()
+    try:
+        cli()
+    except ValidationError as error:
+        if error.title not in (Settings.__name__, DatabaseSettings.__name__):
+            raise
+        problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+        _exit_with_message(f"Invalid environment variables. {'; '.join(problems)}")
+    except DBAPIError as error:
+        _exit_with_message(f"The database at DATABASE_URL reported: {error.orig}")
+    except OSError as error:
+        _exit_with_message(f"Command failed (check DATABASE_URL and file paths): {error}")

@@ -1,0 +1,6 @@
+from enum import StrEnum
+
+
+class GameServer(StrEnum):
+    RO = "RO"
+    ROZ = "RoZ"

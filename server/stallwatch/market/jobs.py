@@ -1,0 +1,3 @@
+from stallwatch.jobs import Job
+
+JOBS: list[Job] = []
