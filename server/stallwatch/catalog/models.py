@@ -36,3 +36,7 @@ class Item(Base):
     description: Mapped[str]
     card_effect: Mapped[str | None]
     sprite_url: Mapped[str | None]
+    attack: Mapped[int | None]
+    defense: Mapped[int | None]
+    required_level: Mapped[int | None]
+    is_tradable: Mapped[bool] = mapped_column(default=True)
