@@ -37,6 +37,10 @@ def upgrade() -> None:
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("card_effect", sa.Text(), nullable=True),
         sa.Column("sprite_url", sa.Text(), nullable=True),
+        sa.Column("attack", sa.Integer(), nullable=True),
+        sa.Column("defense", sa.Integer(), nullable=True),
+        sa.Column("required_level", sa.Integer(), nullable=True),
+        sa.Column("is_tradable", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
     )
     op.create_table(
