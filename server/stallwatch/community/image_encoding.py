@@ -1,0 +1,84 @@
+"""Re-encodes an uploaded image as upright sRGB WebP without metadata."""
+
+import struct
+from contextlib import suppress
+from dataclasses import dataclass
+from enum import StrEnum
+from io import BytesIO
+from typing import BinaryIO
+
+from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+
+from stallwatch.community.errors import ImageCorruptError, ImageFormatError, ImageResolutionError
+
+ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
+MAX_PIXEL_COUNT = 50_000_000
+WEBP_QUALITY = 85
+
+
+class ImageSize(StrEnum):
+    FULL = "full"
+    THUMBNAIL = "thumbnail"
+
+
+MAX_EDGE_PIXELS = {ImageSize.FULL: 2560, ImageSize.THUMBNAIL: 800}
+
+
+@dataclass(frozen=True)
+class EncodedImage:
+    width: int
+    height: int
+    content_by_size: dict[ImageSize, bytes]
+
+
+def encode_image(source: BinaryIO) -> EncodedImage:
+    """Blocks for up to seconds: call it in a thread. An animation yields its first frame."""
+    image = _decode_image(source)
+    content_by_size = {size: _encode_webp(image, MAX_EDGE_PIXELS[size]) for size in ImageSize}
+    return EncodedImage(image.width, image.height, content_by_size)
+
+
+def _decode_image(source: BinaryIO) -> Image.Image:
+    resolution_error = ImageResolutionError(f"file has more than {MAX_PIXEL_COUNT:,} pixels")
+    max_edge = MAX_EDGE_PIXELS[ImageSize.FULL]
+    try:
+        # Opening reads the header only, so the pixel count is checked before any allocation.
+        with Image.open(source, formats=ACCEPTED_FORMATS) as original:
+            if original.width * original.height > MAX_PIXEL_COUNT:
+                raise resolution_error
+            original.draft(None, (max_edge, max_edge))
+            image = _convert_to_srgb(ImageOps.exif_transpose(original))
+    except Image.DecompressionBombError as error:
+        raise resolution_error from error
+    except UnidentifiedImageError as error:
+        raise ImageFormatError("file is not a JPEG, PNG or WebP image") from error
+    except (OSError, SyntaxError, ValueError, struct.error) as error:
+        raise ImageCorruptError("file is a truncated or corrupt image") from error
+    image.thumbnail((max_edge, max_edge))
+    image.info.clear()
+    return image
+
+
+def _convert_to_srgb(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # `convert` clips 16-bit samples to white instead of scaling them.
+        image = image.point(lambda sample: sample / 256)
+    mode = "RGBA" if image.has_transparency_data else "RGB"
+    if icc_profile := image.info.get("icc_profile"):
+        # Like image viewers, treat the pixels as sRGB when their profile is unusable.
+        with suppress(ImageCms.PyCMSError):
+            image = (
+                ImageCms.profileToProfile(
+                    image, BytesIO(icc_profile), ImageCms.createProfile("sRGB"), outputMode=mode
+                )
+                or image
+            )
+    return image.convert(mode)
+
+
+def _encode_webp(image: Image.Image, max_edge: int) -> bytes:
+    resized = image.copy()
+    resized.thumbnail((max_edge, max_edge))
+    output = BytesIO()
+    resized.save(output, "WEBP", quality=WEBP_QUALITY, method=2)
+    return output.getvalue()
