@@ -99,6 +99,65 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "board",
+            sa.Enum("free", "tips", "scam", name="board", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("suspect_name", sa.Text(), nullable=True),
+        sa.Column("normalized_suspect_name", sa.Text(), nullable=True),
+        sa.Column("suspect_skeleton", sa.Text(), nullable=True),
+        sa.Column("search_tokens", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_under_review", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(board = 'scam') = (server IS NOT NULL AND suspect_name IS NOT NULL)",
+            name=op.f("ck_posts_suspect_on_scam_board"),
+        ),
+        sa.CheckConstraint(
+            "is_hidden OR NOT is_under_review", name=op.f("ck_posts_hidden_under_review")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_posts_author_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+        sa.UniqueConstraint(
+            "author_id", "idempotency_key", name=op.f("uq_posts_author_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_posts_board_created_at_id"), "posts", ["board", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_posts_search_tokens"),
+        "posts",
+        ["search_tokens"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        op.f("ix_posts_suspect_skeleton"),
+        "posts",
+        ["suspect_skeleton"],
+        unique=False,
+        postgresql_where=sa.text("suspect_skeleton IS NOT NULL"),
+    )
+    op.create_table(
         "saves",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -115,6 +174,35 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_saves_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "kind", "id", name=op.f("pk_saves")),
+    )
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_comments_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_comments_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+        sa.UniqueConstraint(
+            "author_id",
+            "post_id",
+            "idempotency_key",
+            name=op.f("uq_comments_author_id_post_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_comments_post_id_created_at_id"),
+        "comments",
+        ["post_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "devices",
@@ -142,3 +230,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_devices_auth_token_id"), "devices", ["auth_token_id"], unique=False)
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
+        "post_images",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_post_images_owner_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_post_images_post_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_post_images")),
+    )
+    op.create_index(op.f("ix_post_images_owner_id"), "post_images", ["owner_id"], unique=False)
+    op.create_index(op.f("ix_post_images_post_id"), "post_images", ["post_id"], unique=False)
