@@ -46,5 +46,7 @@ class Settings(DatabaseSettings):
     roz_source_format: SourceFormat | None = None
     roz_source_url: HttpUrl | None = None
     roz_source_world_id: int | None = None
-    crawl_request_interval_seconds: float = Field(default=3, ge=0)
+    crawl_request_interval_seconds: float = Field(default=3, ge=0, le=3600)
+    crawl_poll_interval_seconds: float = Field(default=60, ge=0, le=600)
+    crawl_max_pages_per_keyword: int = Field(default=5, ge=1)
     crawl_seed_keywords: CommaSeparatedList = Field(default_factory=list)
