@@ -1,7 +1,7 @@
 """Keyset pagination. A cursor is the sort key of a page's last row, as base64 JSON."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from datetime import datetime
 from typing import Annotated, Any, TypeVar
 from uuid import UUID
@@ -49,6 +49,15 @@ def decode_cursor(cursor: str, key_type: TypeAdapter[KeyT]) -> KeyT:
         raise InvalidFieldError("cursor", "is not a nextCursor of this list") from error
 
 
+def split_page(
+    rows: Sequence[RowT], *, limit: int, get_sort_key: Callable[[RowT], Sequence[object]]
+) -> tuple[Sequence[RowT], str | None]:
+    """Turn the result of a query for `limit + 1` rows into a page and the next page's cursor."""
+    if len(rows) <= limit:
+        return rows, None
+    return rows[:limit], encode_cursor(get_sort_key(rows[limit - 1]))
+
+
 async def fetch_newest_first(
     session: AsyncSession,
     statement: Select[RowT],
@@ -62,9 +71,8 @@ async def fetch_newest_first(
         last_key = decode_cursor(page.cursor, _NEWEST_FIRST_KEY)
         statement = statement.where(tuple_(time_column, id_column) < last_key)
     statement = statement.order_by(time_column.desc(), id_column.desc()).limit(page.limit + 1)
-    rows = (await session.scalars(statement)).all()
-    if len(rows) <= page.limit:
-        return rows, None
-    last_row = rows[page.limit - 1]
-    sort_key = (getattr(last_row, time_column.key), getattr(last_row, id_column.key))
-    return rows[: page.limit], encode_cursor(sort_key)
+    return split_page(
+        (await session.scalars(statement)).all(),
+        limit=page.limit,
+        get_sort_key=lambda row: (getattr(row, time_column.key), getattr(row, id_column.key)),
+    )

@@ -1,0 +1,29 @@
+"""Whether a server's listings are current. The crawler and the ingest feed report here."""
+
+from sqlalchemy import func
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from stallwatch.clock import get_current_time
+from stallwatch.game_server import GameServer
+from stallwatch.market.bulk_sql import upsert_rows
+from stallwatch.market.models import SourceStatus
+
+
+async def record_source_success(session: AsyncSession, *, server: GameServer) -> None:
+    """Record a successful read of the source, an empty one included. It ends an outage."""
+    row = {"server": server, "last_success_at": get_current_time(), "failing_since": None}
+    await upsert_rows(session, SourceStatus, [row])
+
+
+async def record_source_failure(session: AsyncSession, *, server: GameServer) -> None:
+    """Record a failed read. `failing_since` stays at the first failure of an outage."""
+    now = get_current_time()
+    await session.execute(
+        insert(SourceStatus)
+        .values(server=server, failing_since=now)
+        .on_conflict_do_update(
+            index_elements=[SourceStatus.server],
+            set_={"failing_since": func.coalesce(SourceStatus.failing_since, now)},
+        )
+    )
