@@ -10,6 +10,56 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "daily_prices",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("listing_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("item_id", sa.Integer(), nullable=False),
+        sa.Column("refine", sa.Integer(), nullable=False),
+        sa.Column("has_cards", sa.Boolean(), nullable=True),
+        sa.Column("price", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("server", "date", "listing_id", name=op.f("pk_daily_prices")),
+        postgresql_with={
+            "autovacuum_vacuum_scale_factor": 0.01,
+            "autovacuum_vacuum_insert_scale_factor": 0.01,
+            "autovacuum_analyze_scale_factor": 0.02,
+        },
+    )
+    op.create_index(
+        op.f("ix_daily_prices_server_date_item_id"),
+        "daily_prices",
+        ["server", "date", "item_id"],
+        unique=False,
+    )
+    op.create_table(
+        "deals",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("listing_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("item_id", sa.Integer(), nullable=False),
+        sa.Column("discount_percent", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("server", "listing_id", name=op.f("pk_deals")),
+        postgresql_with={
+            "autovacuum_vacuum_scale_factor": 0.01,
+            "autovacuum_vacuum_insert_scale_factor": 0.01,
+            "autovacuum_analyze_scale_factor": 0.02,
+        },
+    )
+    op.create_index(
+        op.f("ix_deals_server_discount_percent_listing_id"),
+        "deals",
+        ["server", "discount_percent", "listing_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_deals_server_item_id"), "deals", ["server", "item_id"], unique=False)
+    op.create_table(
         "items",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -44,11 +94,301 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
     )
     op.create_table(
+        "listings",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("id", sa.Text(collation="C"), nullable=False),
+        sa.Column("item_id", sa.Integer(), nullable=False),
+        sa.Column("item_name", sa.Text(), nullable=False),
+        sa.Column("catalog_name", sa.Text(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "weapon",
+                "armor",
+                "card",
+                "costume",
+                "usable",
+                "other",
+                name="itemcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("icon", sa.Text(), nullable=False),
+        sa.Column("refine", sa.Integer(), nullable=False),
+        sa.Column("slots", sa.Integer(), nullable=False),
+        sa.Column("grade", sa.Text(), nullable=True),
+        sa.Column("has_details", sa.Boolean(), nullable=False),
+        sa.Column("cards", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("enchants", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("maker_name", sa.Text(), nullable=True),
+        sa.Column("has_cards", sa.Boolean(), nullable=True),
+        sa.Column("price", sa.BigInteger(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("stall_title", sa.Text(), nullable=False),
+        sa.Column("seller_name", sa.Text(), nullable=True),
+        sa.Column("map", sa.Text(), nullable=True),
+        sa.Column("x", sa.Integer(), nullable=True),
+        sa.Column("y", sa.Integer(), nullable=True),
+        sa.Column("first_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sold_out", sa.Boolean(), nullable=False),
+        sa.Column("final_seen_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("server", "id", name=op.f("pk_listings")),
+        postgresql_with={
+            "autovacuum_vacuum_scale_factor": 0.01,
+            "autovacuum_vacuum_insert_scale_factor": 0.01,
+            "autovacuum_analyze_scale_factor": 0.02,
+        },
+    )
+    op.create_index(
+        op.f("ix_listings_final_seen_at"),
+        "listings",
+        ["final_seen_at"],
+        unique=False,
+        postgresql_where=sa.text("sold_out"),
+    )
+    op.create_index(
+        op.f("ix_listings_server_stall_title"),
+        "listings",
+        ["server", "stall_title"],
+        unique=False,
+        postgresql_where=sa.text("NOT sold_out"),
+    )
+    op.create_table(
+        "match_tasks",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("listing", "megaphone", name="matchtaskkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Text(collation="C"), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_match_tasks")),
+    )
+    op.create_table(
+        "megaphones",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("id", sa.Text(collation="C"), nullable=False),
+        sa.Column("character_name", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("normalized_text", sa.Text(), nullable=False),
+        sa.Column("seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("server", "id", name=op.f("pk_megaphones")),
+    )
+    op.create_index(
+        op.f("ix_megaphones_server_seen_at_id"),
+        "megaphones",
+        ["server", "seen_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "price_baselines",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("item_id", sa.Integer(), nullable=False),
+        sa.Column("refine", sa.Integer(), nullable=False),
+        sa.Column("has_cards", sa.Boolean(), nullable=False),
+        sa.Column("live_median", sa.BigInteger(), nullable=True),
+        sa.Column("reference_price", sa.BigInteger(), nullable=True),
+        sa.PrimaryKeyConstraint(
+            "server", "item_id", "refine", "has_cards", name=op.f("pk_price_baselines")
+        ),
+        postgresql_with={
+            "autovacuum_vacuum_scale_factor": 0.01,
+            "autovacuum_vacuum_insert_scale_factor": 0.01,
+            "autovacuum_analyze_scale_factor": 0.02,
+        },
+    )
+    op.create_table(
+        "price_point_tasks",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("item_ids", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_point_tasks")),
+    )
+    op.create_table(
+        "price_points",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("item_id", sa.Integer(), nullable=False),
+        sa.Column("refine", sa.Integer(), nullable=False),
+        sa.Column("has_cards", sa.Boolean(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("min", sa.BigInteger(), nullable=False),
+        sa.Column("median", sa.BigInteger(), nullable=False),
+        sa.Column("max", sa.BigInteger(), nullable=False),
+        sa.Column("count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "server", "item_id", "refine", "has_cards", "date", name=op.f("pk_price_points")
+        ),
+        postgresql_with={
+            "autovacuum_vacuum_scale_factor": 0.01,
+            "autovacuum_vacuum_insert_scale_factor": 0.01,
+            "autovacuum_analyze_scale_factor": 0.02,
+        },
+    )
+    op.create_index(op.f("ix_price_points_date"), "price_points", ["date"], unique=False)
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("hit_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "search_demands",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("normalized_keyword", sa.Text(), nullable=False),
+        sa.Column("keyword", sa.Text(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("requester_hash", sa.Text(), nullable=True),
+        sa.Column("crawled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("server", "normalized_keyword", name=op.f("pk_search_demands")),
+    )
+    op.create_index(
+        op.f("ix_search_demands_requested_at"), "search_demands", ["requested_at"], unique=False
+    )
+    op.create_table(
+        "search_entries",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("listing_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("name_id", sa.BigInteger(), nullable=False),
+        sa.Column("is_primary", sa.Boolean(), nullable=False),
+        sa.Column("item_id", sa.Integer(), nullable=False),
+        sa.Column("refine", sa.Integer(), nullable=False),
+        sa.Column("has_cards", sa.Boolean(), nullable=True),
+        sa.Column("slots", sa.Integer(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "weapon",
+                "armor",
+                "card",
+                "costume",
+                "usable",
+                "other",
+                name="itemcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("price", sa.BigInteger(), nullable=False),
+        sa.Column("first_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("server", "listing_id", "name_id", name=op.f("pk_search_entries")),
+        postgresql_with={
+            "autovacuum_vacuum_scale_factor": 0.01,
+            "autovacuum_vacuum_insert_scale_factor": 0.01,
+            "autovacuum_analyze_scale_factor": 0.02,
+        },
+    )
+    op.create_index(
+        op.f("ix_search_entries_name_id"),
+        "search_entries",
+        ["name_id"],
+        unique=False,
+        postgresql_include=[
+            "listing_id",
+            "price",
+            "first_seen_at",
+            "item_id",
+            "refine",
+            "slots",
+            "category",
+        ],
+    )
+    op.create_index(
+        op.f("ix_search_entries_server_first_seen_at_listing_id"),
+        "search_entries",
+        ["server", "first_seen_at", "listing_id"],
+        unique=False,
+        postgresql_where=sa.text("is_primary"),
+    )
+    op.create_index(
+        op.f("ix_search_entries_server_item_id"),
+        "search_entries",
+        ["server", "item_id"],
+        unique=False,
+        postgresql_include=["refine", "has_cards", "price", "listing_id"],
+        postgresql_where=sa.text("is_primary"),
+    )
+    op.create_index(
+        op.f("ix_search_entries_server_price_listing_id"),
+        "search_entries",
+        ["server", "price", "listing_id"],
+        unique=False,
+        postgresql_include=["refine", "slots", "category"],
+        postgresql_where=sa.text("is_primary"),
+    )
+    op.create_table(
+        "search_names",
+        sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "role",
+            sa.Enum("item", "card", "enchant", name="namerole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("item_id", sa.Integer(), nullable=True),
+        sa.Column("normalized_name", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_search_names")),
+        postgresql_with={
+            "autovacuum_vacuum_scale_factor": 0.01,
+            "autovacuum_vacuum_insert_scale_factor": 0.01,
+            "autovacuum_analyze_scale_factor": 0.02,
+        },
+    )
+    op.create_index(
+        op.f("ix_search_names_server_item_id"), "search_names", ["server", "item_id"], unique=False
+    )
+    op.create_table(
+        "source_statuses",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("last_success_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failing_since", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("server", name=op.f("pk_source_statuses")),
     )
     op.create_table(
         "users",
@@ -174,6 +514,25 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_saves_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "kind", "id", name=op.f("pk_saves")),
+    )
+    op.create_table(
+        "sightings",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("listing_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fingerprint", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["server", "listing_id"],
+            ["listings.server", "listings.id"],
+            name=op.f("fk_sightings_server_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("server", "listing_id", name=op.f("pk_sightings")),
+        postgresql_with={"fillfactor": 45},
     )
     op.create_table(
         "comments",
