@@ -5,16 +5,13 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from stallwatch.accounts.bans import require_unbanned
 from stallwatch.accounts.models import AuthToken, User
 from stallwatch.accounts.tokens import authenticate_token
 from stallwatch.dependencies import AppSettings, DatabaseSession
 from stallwatch.errors import ForbiddenError, UnauthorizedError
 
 _bearer_scheme = HTTPBearer(scheme_name="sessionToken", auto_error=False)
-
-
-class BannedError(ForbiddenError):
-    code = "banned"
 
 
 async def authenticate_request(
@@ -43,8 +40,7 @@ Member = Annotated[User, Depends(get_member)]
 
 
 async def get_unbanned_member(user: Member) -> User:
-    if user.is_banned:
-        raise BannedError(f"The account is banned until {user.banned_until}")
+    require_unbanned(user)
     return user
 
 

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint, ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from stallwatch.clock import get_current_time
 from stallwatch.database import Base
@@ -76,3 +76,25 @@ class Block(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    blocked: Mapped[User] = relationship(foreign_keys=[blocked_id], lazy="raise")
+
+
+class SignInCode(Base):
+    """The one valid code of an email address. It exists before the account does."""
+
+    __tablename__ = "sign_in_codes"
+
+    email_hash: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    wrong_try_count: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+class RetainedBan(Base):
+    """The active ban of a deleted account. It passes to the next account of that address."""
+
+    __tablename__ = "retained_bans"
+
+    email_hash: Mapped[str] = mapped_column(primary_key=True)
+    banned_until: Mapped[datetime]

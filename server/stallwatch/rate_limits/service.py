@@ -4,7 +4,7 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case, delete
+from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -19,6 +19,9 @@ class RateLimit:
     max_hits: int
     window: timedelta
 
+    def build_key(self, subject: object) -> str:
+        return f"{self.name}:{subject}"
+
 
 async def enforce_rate_limit(session: AsyncSession, limit: RateLimit, *, subject: object) -> None:
     """Count a hit for `subject`, or raise `RateLimitedError`. A rollback undoes the hit."""
@@ -27,7 +30,7 @@ async def enforce_rate_limit(session: AsyncSession, limit: RateLimit, *, subject
     has_expired = RateLimitCounter.expires_at <= now
     result = await session.execute(
         insert(RateLimitCounter)
-        .values(key=f"{limit.name}:{subject}", hit_count=1, expires_at=window_end)
+        .values(key=limit.build_key(subject), hit_count=1, expires_at=window_end)
         .on_conflict_do_update(
             index_elements=[RateLimitCounter.key],
             set_={
@@ -48,3 +51,14 @@ async def enforce_rate_limit(session: AsyncSession, limit: RateLimit, *, subject
 async def delete_expired_counters(session: AsyncSession) -> None:
     has_expired = RateLimitCounter.expires_at <= get_current_time()
     await session.execute(delete(RateLimitCounter).where(has_expired))
+
+
+async def refund_rate_limit_hit(
+    session: AsyncSession, limit: RateLimit, *, subject: object
+) -> None:
+    """Take back one hit that `enforce_rate_limit` counted for `subject`."""
+    await session.execute(
+        update(RateLimitCounter)
+        .where(RateLimitCounter.key == limit.build_key(subject), RateLimitCounter.hit_count > 0)
+        .values(hit_count=RateLimitCounter.hit_count - 1)
+    )
