@@ -261,6 +261,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
     )
     op.create_table(
+        "retained_bans",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("banned_until", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_retained_bans")),
+    )
+    op.create_table(
         "search_demands",
         sa.Column(
             "server",
@@ -378,6 +384,14 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_search_names_server_item_id"), "search_names", ["server", "item_id"], unique=False
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("wrong_try_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_sign_in_codes")),
     )
     op.create_table(
         "source_statuses",
@@ -498,6 +512,61 @@ def upgrade() -> None:
         postgresql_where=sa.text("suspect_skeleton IS NOT NULL"),
     )
     op.create_table(
+        "recruits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum("party", "guild", name="recruitkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "leveling",
+                "farming",
+                "boss",
+                "quest",
+                "siege",
+                "social",
+                name="recruitpurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("min_level", sa.Integer(), nullable=False),
+        sa.Column("max_level", sa.Integer(), nullable=False),
+        sa.Column("slots", sa.Integer(), nullable=False),
+        sa.Column("filled", sa.Integer(), nullable=False),
+        sa.Column("contact_name", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "filled BETWEEN 0 AND slots", name=op.f("ck_recruits_filled_within_slots")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_recruits_author_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recruits")),
+    )
+    op.create_index(op.f("ix_recruits_author_id"), "recruits", ["author_id"], unique=False)
+    op.create_index(
+        "ix_recruits_unclosed",
+        "recruits",
+        ["server", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_table(
         "saves",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -589,6 +658,40 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_devices_auth_token_id"), "devices", ["auth_token_id"], unique=False)
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
+        "join_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recruit_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("character_name", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                name="joinrequeststate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["recruit_id"],
+            ["recruits.id"],
+            name=op.f("fk_join_requests_recruit_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_join_requests_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_join_requests")),
+        sa.UniqueConstraint(
+            "recruit_id", "user_id", name=op.f("uq_join_requests_recruit_id_user_id")
+        ),
+    )
+    op.create_index(op.f("ix_join_requests_user_id"), "join_requests", ["user_id"], unique=False)
     op.create_table(
         "post_images",
         sa.Column("id", sa.Uuid(), nullable=False),
