@@ -19,24 +19,13 @@ from stallwatch.market.hashing import hash_to_int64
 from stallwatch.market.ingest_schemas import ListingInput
 from stallwatch.market.item_profiles import fetch_catalog_profiles
 from stallwatch.market.listing_merge import CatalogExcerpt, ListingValues, merge_sighting
-from stallwatch.market.match_queue import queue_match_tasks
-from stallwatch.market.models import DailyPrice, Listing, MatchTaskKind, PricePointTask, Sighting
+from stallwatch.market.match_queue import queue_listings
+from stallwatch.market.models import DailyPrice, Listing, PricePointTask, Sighting
 from stallwatch.market.search_index import index_listings
 from stallwatch.market.write_lock import lock_market
 from stallwatch.normalization import normalize_text
 from stallwatch.signals import Channel, publish_signal
 
-# A change in one of these can make a listing match an alert rule that it did not match before.
-_MATCHED_COLUMNS = (
-    "item_id",
-    "item_name",
-    "refine",
-    "slots",
-    "cards",
-    "enchants",
-    "has_cards",
-    "price",
-)
 _DAILY_PRICE_COLUMNS = ("server", "item_id", "refine", "has_cards", "price")
 
 
@@ -178,15 +167,8 @@ async def _store_changes(
         return
     await upsert_rows(session, Listing, changed)
     await index_listings(session, server=server, listings=[Listing(**row) for row in changed])
-    matchable_ids = [row["id"] for row in changed if _needs_matching(row, stored.get(row["id"]))]
-    await queue_match_tasks(
-        session, kind=MatchTaskKind.LISTING, server=server, target_ids=matchable_ids
-    )
+    await queue_listings(session, listings=changed, previous_by_id=stored)
     await publish_signal(session, Channel.MARKET_CHANGED, server)
-
-
-def _needs_matching(values: ListingValues, stored: ListingValues | None) -> bool:
-    return stored is None or any(values[name] != stored[name] for name in _MATCHED_COLUMNS)
 
 
 async def _record_daily_prices(

@@ -3,20 +3,22 @@
 from collections.abc import Collection
 from typing import NamedTuple
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from stallwatch.catalog.classification import (
+    FALLBACK_ITEM_TYPE,
+    has_costume_name,
+    select_item_category,
+    select_item_icon,
+)
 from stallwatch.catalog.models import Item, ItemCategory
+from stallwatch.game_server import GameServer
 from stallwatch.market.bulk_sql import build_any_condition
+from stallwatch.market.models import SearchName
 from stallwatch.normalization import normalize_text
 
-_COSTUME_MARKERS = ("costume", "의상")
 _CARD_SUFFIXES = ("card", "카드")
-_FALLBACK_ICONS = {
-    ItemCategory.CARD: "card",
-    ItemCategory.COSTUME: "hat",
-    ItemCategory.OTHER: "unknown",
-}
 
 
 class ItemProfile(NamedTuple):
@@ -46,15 +48,33 @@ async def fetch_catalog_profiles(
 
 def infer_profile(name: str, catalog_profile: ItemProfile | None) -> ItemProfile:
     """Return the profile of an item that is listed as `name`. A costume's name marks it as one."""
-    normalized_name = normalize_text(name)
-    if any(marker in normalized_name for marker in _COSTUME_MARKERS):
-        category = ItemCategory.COSTUME
-    elif catalog_profile:
-        category = catalog_profile.category
-    elif normalized_name.endswith(_CARD_SUFFIXES):
-        category = ItemCategory.CARD
-    else:
-        category = ItemCategory.OTHER
     if catalog_profile:
+        category = ItemCategory.COSTUME if has_costume_name(name) else catalog_profile.category
         return catalog_profile._replace(name=name, category=category)
-    return ItemProfile(name, category, _FALLBACK_ICONS[category], slots=0)
+    item_type = "Card" if normalize_text(name).endswith(_CARD_SUFFIXES) else FALLBACK_ITEM_TYPE
+    return ItemProfile(
+        name=name,
+        category=select_item_category(name=name, item_type=item_type, is_drawn_costume=False),
+        icon=select_item_icon(name=name, item_type=item_type, subtype=None, equip_locations=[]),
+        slots=0,
+    )
+
+
+async def fetch_item_profiles(
+    session: AsyncSession, *, server: GameServer, item_ids: Collection[int]
+) -> dict[int, ItemProfile]:
+    """Return a profile for every id. An item outside the catalog is named by its listings."""
+    profiles = await fetch_catalog_profiles(session, item_ids)
+    if unknown_ids := set(item_ids) - profiles.keys():
+        rows = await session.execute(
+            select(SearchName.item_id, func.min(SearchName.display_name))
+            .where(
+                SearchName.server == server, build_any_condition(SearchName.item_id, unknown_ids)
+            )
+            .group_by(SearchName.item_id)
+        )
+        listed_names = dict(rows.all())
+        for item_id in unknown_ids:
+            name = listed_names.get(item_id) or format_unknown_name(item_id)
+            profiles[item_id] = infer_profile(name, None)
+    return profiles

@@ -5,8 +5,9 @@ that stores its alert events in the same transaction handles each task exactly o
 """
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
+from typing import Any
 
 from sqlalchemy import delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -15,10 +16,25 @@ from stallwatch.catalog.models import ItemCategory
 from stallwatch.game_server import GameServer
 from stallwatch.market.baselines import build_baseline_join
 from stallwatch.market.bulk_sql import build_any_condition, get_table
+from stallwatch.market.listing_merge import ListingValues
 from stallwatch.market.matching import get_normalized_names
 from stallwatch.market.models import Listing, MatchTask, MatchTaskKind, Megaphone, PriceBaseline
 from stallwatch.market.pricing import compute_discount_percent
 from stallwatch.signals import Channel, publish_signal
+
+# A change in one of these can make a listing match an alert rule that it did not match before.
+_MATCHED_COLUMNS = (
+    "item_id",
+    "item_name",
+    "catalog_name",
+    "category",
+    "refine",
+    "slots",
+    "cards",
+    "enchants",
+    "has_cards",
+    "price",
+)
 
 
 @dataclass(frozen=True)
@@ -28,24 +44,50 @@ class ListingCandidate:
     # Percent under the reference price, outliers included. None when there is no such price.
     discount_percent: int | None
     is_costume: bool
+    # The state before the change, with only the matched columns set. None for a new listing.
+    previous: "ListingCandidate | None" = None
 
 
 @dataclass(frozen=True)
 class MatchBatch:
-    # Zero when the queue is empty. Tasks of listings that have sold out yield no candidate.
+    # Zero when the queue is empty. Several tasks of one listing yield one candidate.
     task_count: int
     listings: list[ListingCandidate]
     megaphones: list[Megaphone]
 
 
-async def queue_match_tasks(
-    session: AsyncSession, *, kind: MatchTaskKind, server: GameServer, target_ids: Sequence[str]
+async def queue_listings(
+    session: AsyncSession,
+    *,
+    listings: Sequence[ListingValues],
+    previous_by_id: Mapping[str, ListingValues],
 ) -> None:
-    if not target_ids:
-        return
-    rows = [{"kind": kind, "server": server, "target_id": target_id} for target_id in target_ids]
-    await session.execute(insert(get_table(MatchTask)), rows)
-    await publish_signal(session, Channel.MATCH_QUEUED)
+    """Queue those of `listings` that are new, or that changed in a matched column."""
+    rows = []
+    for values in listings:
+        stored = previous_by_id.get(values["id"])
+        previous_values = _extract_matched_values(stored) if stored else None
+        if _extract_matched_values(values) != previous_values:
+            task = {"kind": MatchTaskKind.LISTING, "previous_values": previous_values}
+            rows.append(task | {"server": values["server"], "target_id": values["id"]})
+    await _insert_tasks(session, rows)
+
+
+async def queue_megaphones(
+    session: AsyncSession, *, server: GameServer, megaphone_ids: Sequence[str]
+) -> None:
+    task = {"kind": MatchTaskKind.MEGAPHONE, "server": server}
+    await _insert_tasks(session, [task | {"target_id": line_id} for line_id in megaphone_ids])
+
+
+def _extract_matched_values(values: ListingValues) -> ListingValues:
+    return {column: values[column] for column in _MATCHED_COLUMNS}
+
+
+async def _insert_tasks(session: AsyncSession, rows: Sequence[Mapping[str, Any]]) -> None:
+    if rows:
+        await session.execute(insert(get_table(MatchTask)), rows)
+        await publish_signal(session, Channel.MATCH_QUEUED)
 
 
 async def claim_match_batch(session: AsyncSession, *, limit: int) -> MatchBatch:
@@ -57,52 +99,61 @@ async def claim_match_batch(session: AsyncSession, *, limit: int) -> MatchBatch:
         .with_for_update(skip_locked=True)
         .cte()
     )
+    table = get_table(MatchTask)
     result = await session.execute(
-        delete(MatchTask)
-        .where(MatchTask.id == oldest_tasks.c.id)
-        .returning(MatchTask.kind, MatchTask.server, MatchTask.target_id)
-        .execution_options(synchronize_session=False)
+        delete(table).where(table.c.id == oldest_tasks.c.id).returning(table)
     )
-    tasks = result.all()
-    target_ids: defaultdict[tuple[MatchTaskKind, GameServer], set[str]] = defaultdict(set)
-    for kind, server, target_id in tasks:
-        target_ids[kind, server].add(target_id)
+    tasks = sorted(result, key=lambda task: task.id)
+    targets: defaultdict[tuple[MatchTaskKind, GameServer], dict[str, ListingValues | None]]
+    targets = defaultdict(dict)
+    for task in tasks:
+        targets[task.kind, task.server].setdefault(task.target_id, task.previous_values)
 
     batch = MatchBatch(len(tasks), listings=[], megaphones=[])
-    for (kind, server), ids in target_ids.items():
+    for (kind, server), previous_by_id in targets.items():
         if kind is MatchTaskKind.LISTING:
-            batch.listings.extend(await _fetch_candidates(session, server, ids))
+            batch.listings.extend(await _fetch_candidates(session, server, previous_by_id))
         else:
-            batch.megaphones.extend(await _fetch_megaphones(session, server, ids))
+            batch.megaphones.extend(await _fetch_megaphones(session, server, previous_by_id))
     return batch
 
 
 async def _fetch_candidates(
-    session: AsyncSession, server: GameServer, listing_ids: set[str]
+    session: AsyncSession, server: GameServer, previous_by_id: Mapping[str, ListingValues | None]
 ) -> list[ListingCandidate]:
     rows = await session.execute(
         select(Listing, PriceBaseline.reference_price)
         .outerjoin(PriceBaseline, build_baseline_join(Listing))
-        .where(Listing.server == server, build_any_condition(Listing.id, listing_ids))
+        .where(Listing.server == server, build_any_condition(Listing.id, previous_by_id))
         .order_by(Listing.first_seen_at, Listing.id)
         .execution_options(populate_existing=True)
     )
-    return [
-        ListingCandidate(
-            listing=listing,
-            normalized_names=get_normalized_names(listing),
-            discount_percent=compute_discount_percent(
-                price=listing.price, has_cards=listing.has_cards, reference_price=reference_price
-            ),
-            is_costume=listing.category is ItemCategory.COSTUME,
-        )
-        for listing, reference_price in rows
-        if not listing.sold_out
-    ]
+    candidates = []
+    for listing, reference_price in rows:
+        previous = None
+        if previous_values := previous_by_id[listing.id]:
+            previous_listing = Listing(server=server, id=listing.id, **previous_values)
+            previous = _build_candidate(previous_listing, reference_price, None)
+        candidates.append(_build_candidate(listing, reference_price, previous))
+    return candidates
+
+
+def _build_candidate(
+    listing: Listing, reference_price: int | None, previous: ListingCandidate | None
+) -> ListingCandidate:
+    return ListingCandidate(
+        listing=listing,
+        normalized_names=get_normalized_names(listing),
+        discount_percent=compute_discount_percent(
+            price=listing.price, has_cards=listing.has_cards, reference_price=reference_price
+        ),
+        is_costume=listing.category == ItemCategory.COSTUME,
+        previous=previous,
+    )
 
 
 async def _fetch_megaphones(
-    session: AsyncSession, server: GameServer, megaphone_ids: set[str]
+    session: AsyncSession, server: GameServer, megaphone_ids: Collection[str]
 ) -> Sequence[Megaphone]:
     megaphones = await session.scalars(
         select(Megaphone)

@@ -13,8 +13,8 @@ from stallwatch.clock import get_current_time
 from stallwatch.game_server import GameServer
 from stallwatch.market.field_types import ExternalId
 from stallwatch.market.ingest_schemas import MegaphoneInput
-from stallwatch.market.match_queue import queue_match_tasks
-from stallwatch.market.models import MatchTaskKind, Megaphone
+from stallwatch.market.match_queue import queue_megaphones
+from stallwatch.market.models import Megaphone
 from stallwatch.market.write_lock import lock_market
 from stallwatch.normalization import normalize_text
 from stallwatch.pagination import PageParameters, Timestamp, decode_cursor, split_page
@@ -38,9 +38,7 @@ async def ingest_megaphones(session: AsyncSession, *, megaphones: Iterable[Megap
         await lock_market(session, server)
         statement = insert(Megaphone).on_conflict_do_nothing().returning(Megaphone.id)
         if new_ids := (await session.scalars(statement, rows)).all():
-            await queue_match_tasks(
-                session, kind=MatchTaskKind.MEGAPHONE, server=server, target_ids=new_ids
-            )
+            await queue_megaphones(session, server=server, megaphone_ids=new_ids)
             await publish_signal(session, Channel.MARKET_CHANGED, server)
             new_count += len(new_ids)
     return new_count

@@ -2,7 +2,7 @@
 
 import datetime as dt
 from enum import StrEnum
-from typing import Annotated, TypedDict
+from typing import Annotated, Any, TypedDict
 
 from sqlalchemy import (
     BigInteger,
@@ -289,6 +289,8 @@ class MatchTask(Base):
     kind: Mapped[MatchTaskKind]
     server: Mapped[GameServer]
     target_id: Mapped[SourceId]
+    # The matched columns of a listing before its change. Null for a new listing and a megaphone.
+    previous_values: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
 
 
 class SourceStatus(Base):

@@ -105,3 +105,23 @@ async def test_repeated_megaphone_is_queued_once(session):
 
     assert batch.task_count == 1
     assert [line.normalized_text for line in batch.megaphones] == ["needapriest"]
+
+
+async def test_candidate_has_state_before_its_first_unclaimed_change(session):
+    await create_listing(session, id="a", price=600_000)
+    await claim_candidates(session)
+    await create_listing(session, id="a", price=400_000)
+    await create_listing(session, id="a", price=390_000)
+
+    [candidate] = await claim_candidates(session)
+
+    assert (candidate.previous.listing.price, candidate.listing.price) == (600_000, 390_000)
+
+
+async def test_listing_changed_before_its_first_claim_counts_as_new(session):
+    await create_listing(session, id="a", price=400_000)
+    await create_listing(session, id="a", price=390_000)
+
+    [candidate] = await claim_candidates(session)
+
+    assert candidate.previous is None
