@@ -174,6 +174,11 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("target_id", sa.Text(collation="C"), nullable=False),
+        sa.Column(
+            "previous_values",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_match_tasks")),
     )
     op.create_table(
