@@ -432,6 +432,56 @@ def upgrade() -> None:
         sa.UniqueConstraint("normalized_nickname", name=op.f("uq_users_normalized_nickname")),
     )
     op.create_table(
+        "alert_rules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "listing",
+                "outfit",
+                "party",
+                "megaphone",
+                name="alerttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("keyword", sa.Text(), nullable=False),
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("item_id", sa.Integer(), nullable=True),
+        sa.Column("max_price", sa.BigInteger(), nullable=True),
+        sa.Column("min_refine", sa.SmallInteger(), nullable=True),
+        sa.Column("min_discount_percent", sa.SmallInteger(), nullable=True),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("last_fired_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("active_since", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("normalized_keyword", sa.Text(), nullable=False),
+        sa.Column("lookup_key", sa.Text(), nullable=False),
+        sa.Column("required_refine", sa.SmallInteger(), nullable=False),
+        sa.Column("required_slots", sa.SmallInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alert_rules_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alert_rules")),
+        postgresql_with={"fillfactor": 70},
+    )
+    op.create_index(
+        op.f("ix_alert_rules_server_lookup_key"),
+        "alert_rules",
+        ["server", "lookup_key"],
+        unique=False,
+        postgresql_where=sa.text("enabled"),
+    )
+    op.create_index(op.f("ix_alert_rules_user_id"), "alert_rules", ["user_id"], unique=False)
+    op.create_table(
         "auth_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -609,6 +659,93 @@ def upgrade() -> None:
         postgresql_with={"fillfactor": 45},
     )
     op.create_table(
+        "alert_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("rule_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "listing",
+                "outfit",
+                "party",
+                "megaphone",
+                "comment",
+                "join_request",
+                "join_answer",
+                name="alerteventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "ref_type",
+            sa.Enum(
+                "listing",
+                "post",
+                "recruit",
+                "megaphone",
+                name="alertreferencetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Text(), nullable=False),
+        sa.Column("item_id", sa.Integer(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_alert_events_actor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["rule_id"],
+            ["alert_rules.id"],
+            name=op.f("fk_alert_events_rule_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alert_events_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alert_events")),
+        sa.UniqueConstraint(
+            "rule_id",
+            "server",
+            "ref_type",
+            "ref_id",
+            name=op.f("uq_alert_events_rule_id_server_ref_type_ref_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_alert_events_actor_id"),
+        "alert_events",
+        ["actor_id"],
+        unique=False,
+        postgresql_where=sa.text("actor_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_alert_events_unread",
+        "alert_events",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
+    )
+    op.create_index(
+        op.f("ix_alert_events_user_id_created_at_id"),
+        "alert_events",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("post_id", sa.Uuid(), nullable=False),
@@ -716,3 +853,29 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_post_images_owner_id"), "post_images", ["owner_id"], unique=False)
     op.create_index(op.f("ix_post_images_post_id"), "post_images", ["post_id"], unique=False)
+    op.create_table(
+        "push_outbox",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("rule_id", sa.Uuid(), nullable=True),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("latest_event_id", sa.Uuid(), nullable=False),
+        sa.Column("pending_count", sa.Integer(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("next_push_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_push_outbox_device_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["rule_id"], ["alert_rules.id"], name=op.f("fk_push_outbox_rule_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_outbox")),
+        sa.UniqueConstraint("rule_id", "device_id", name=op.f("uq_push_outbox_rule_id_device_id")),
+    )
+    op.create_index(op.f("ix_push_outbox_device_id"), "push_outbox", ["device_id"], unique=False)
+    op.create_index(
+        op.f("ix_push_outbox_next_push_at"),
+        "push_outbox",
+        ["next_push_at"],
+        unique=False,
+        postgresql_where=sa.text("pending_count > 0"),
+    )
