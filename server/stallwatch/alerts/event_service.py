@@ -1,17 +1,22 @@
-"""Reading and marking a user's Inbox."""
+"""Reading, marking and expiring the events of the Inbox."""
 
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select, update
+from sqlalchemy import ColumnElement, and_, delete, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.accounts.authors import is_not_blocked
 from stallwatch.alerts.event_writer import publish_inbox_changed
-from stallwatch.alerts.models import AlertEvent
+from stallwatch.alerts.models import AlertEvent, AlertReferenceType
 from stallwatch.alerts.schemas import AlertEventResponse
+from stallwatch.clock import get_current_time
 from stallwatch.errors import NotFoundError
+from stallwatch.market.models import Listing
 from stallwatch.pagination import PageParameters, fetch_newest_first
 from stallwatch.schemas import Page
+
+EVENT_RETENTION = timedelta(days=30)
 
 
 def _is_in_inbox(user_id: UUID) -> ColumnElement[bool]:
@@ -65,3 +70,18 @@ async def mark_all_events_read(session: AsyncSession, *, user_id: UUID) -> None:
         update(AlertEvent).where(AlertEvent.user_id == user_id, ~AlertEvent.read).values(read=True)
     )
     await publish_inbox_changed(session, user_ids=[user_id])
+
+
+async def delete_expired_events(session: AsyncSession) -> None:
+    """Keep the events of live listings, since they stop a rule from firing a second time."""
+    has_live_listing = exists().where(
+        AlertEvent.ref_type == AlertReferenceType.LISTING,
+        Listing.server == AlertEvent.server,
+        Listing.id == AlertEvent.ref_id,
+        ~Listing.sold_out,
+    )
+    is_expired = AlertEvent.created_at < get_current_time() - EVENT_RETENTION
+    await session.execute(
+        delete(AlertEvent).where(is_expired, ~has_live_listing),
+        execution_options={"synchronize_session": False},
+    )

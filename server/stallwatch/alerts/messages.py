@@ -4,6 +4,8 @@ from dataclasses import dataclass
 
 from stallwatch.accounts.models import Locale
 from stallwatch.alerts.models import AlertEventKind
+from stallwatch.market.match_queue import ListingCandidate
+from stallwatch.market.models import Listing
 
 
 @dataclass(frozen=True)
@@ -52,3 +54,20 @@ MESSAGES = {
         batch_body="최근: {title} · {body}",
     ),
 }
+
+
+def format_listing_title(listing: Listing) -> str:
+    """Return a name such as "+7 Katana [4]"."""
+    refine = f"+{listing.refine} " if listing.refine else ""
+    slots = f" [{listing.slots}]" if listing.slots else ""
+    return f"{refine}{listing.item_name}{slots}"
+
+
+def format_listing_body(candidate: ListingCandidate, locale: Locale) -> str:
+    """Return the price, the map if it is known, and the discount if there is one."""
+    parts = [f"{candidate.listing.price:,} z"]
+    if candidate.listing.map:
+        parts.append(candidate.listing.map)
+    if (candidate.discount_percent or 0) > 0:
+        parts.append(MESSAGES[locale].discount.format(percent=candidate.discount_percent))
+    return " · ".join(parts)
