@@ -508,6 +508,63 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "moderation_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "auto_hide",
+                "hide",
+                "restore",
+                "dismiss",
+                "ban",
+                "lift_ban",
+                name="actiontype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "target_type",
+            sa.Enum("post", "comment", "recruit", name="targettype", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("banned_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_actions_moderator_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_actions_subject_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_actions")),
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_created_at_id"),
+        "moderation_actions",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_moderator_id"),
+        "moderation_actions",
+        ["moderator_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_subject_id"), "moderation_actions", ["subject_id"], unique=False
+    )
+    op.create_table(
         "posts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -879,3 +936,103 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("pending_count > 0"),
     )
+    op.create_table(
+        "report_cases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum("post", "comment", "recruit", name="targettype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "post_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN target_type = 'post' THEN target_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "comment_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN target_type = 'comment' THEN target_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "recruit_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN target_type = 'recruit' THEN target_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("open", "resolved", name="reportstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["comment_id"],
+            ["comments.id"],
+            name=op.f("fk_report_cases_comment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_report_cases_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["recruit_id"],
+            ["recruits.id"],
+            name=op.f("fk_report_cases_recruit_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_cases")),
+    )
+    op.create_index(
+        op.f("ix_report_cases_comment_id"), "report_cases", ["comment_id"], unique=False
+    )
+    op.create_index(op.f("ix_report_cases_post_id"), "report_cases", ["post_id"], unique=False)
+    op.create_index(
+        op.f("ix_report_cases_recruit_id"), "report_cases", ["recruit_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_report_cases_status_created_at_id"),
+        "report_cases",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_report_cases_target_id"),
+        "report_cases",
+        ["target_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "abuse",
+                "scam",
+                "inappropriate",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["report_cases.id"], name=op.f("fk_reports_case_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint("case_id", "reporter_id", name=op.f("uq_reports_case_id_reporter_id")),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
