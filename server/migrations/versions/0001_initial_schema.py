@@ -10,6 +10,15 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "catalog_state",
+        sa.Column(
+            "source",
+            sa.Enum("seed", "rathena", name="catalogsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("source", name=op.f("pk_catalog_state")),
+    )
+    op.create_table(
         "daily_prices",
         sa.Column(
             "server",
@@ -63,6 +72,7 @@ def upgrade() -> None:
         "items",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("normalized_name", sa.Text(), nullable=False),
         sa.Column("type", sa.Text(), nullable=False),
         sa.Column("subtype", sa.Text(), nullable=True),
         sa.Column(
@@ -92,6 +102,23 @@ def upgrade() -> None:
         sa.Column("required_level", sa.Integer(), nullable=True),
         sa.Column("is_tradable", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
+    )
+    op.create_table(
+        "jobs",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("tier", sa.Integer(), nullable=False),
+        sa.Column("parent_id", sa.Text(), nullable=True),
+        sa.Column("max_job_level", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["parent_id"],
+            ["jobs.id"],
+            name=op.f("fk_jobs_parent_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
     )
     op.create_table(
         "listings",
@@ -200,6 +227,24 @@ def upgrade() -> None:
         "megaphones",
         ["server", "seen_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "monsters",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("normalized_name", sa.Text(), nullable=False),
+        sa.Column("alias", sa.Text(), nullable=True),
+        sa.Column("normalized_alias", sa.Text(), nullable=False),
+        sa.Column("icon", sa.Text(), nullable=False),
+        sa.Column("level", sa.Integer(), nullable=False),
+        sa.Column("hp", sa.Integer(), nullable=False),
+        sa.Column("element", sa.Text(), nullable=False),
+        sa.Column("element_level", sa.Integer(), nullable=False),
+        sa.Column("race", sa.Text(), nullable=False),
+        sa.Column("size", sa.Text(), nullable=False),
+        sa.Column("is_mvp", sa.Boolean(), nullable=False),
+        sa.Column("maps", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_monsters")),
     )
     op.create_table(
         "price_baselines",
@@ -399,6 +444,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_sign_in_codes")),
     )
     op.create_table(
+        "skills",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("icon", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_skills")),
+    )
+    op.create_table(
         "source_statuses",
         sa.Column(
             "server",
@@ -507,6 +560,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "drops",
+        sa.Column("monster_id", sa.Integer(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("item_id", sa.Integer(), nullable=False),
+        sa.Column("rate", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("is_mvp_reward", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("rate > 0 AND rate <= 100", name=op.f("ck_drops_rate_is_percentage")),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_drops_item_id")),
+        sa.ForeignKeyConstraint(["monster_id"], ["monsters.id"], name=op.f("fk_drops_monster_id")),
+        sa.PrimaryKeyConstraint("monster_id", "position", name=op.f("pk_drops")),
+    )
+    op.create_index(op.f("ix_drops_item_id"), "drops", ["item_id"], unique=False)
+    op.create_table(
+        "job_skills",
+        sa.Column("job_id", sa.Text(), nullable=False),
+        sa.Column("skill_id", sa.Integer(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("tier", sa.Integer(), nullable=False),
+        sa.Column("max_level", sa.Integer(), nullable=False),
+        sa.Column("is_quest", sa.Boolean(), nullable=False),
+        sa.Column("prerequisites", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_job_skills_job_id")),
+        sa.ForeignKeyConstraint(["skill_id"], ["skills.id"], name=op.f("fk_job_skills_skill_id")),
+        sa.PrimaryKeyConstraint("job_id", "skill_id", name=op.f("pk_job_skills")),
+    )
     op.create_table(
         "moderation_actions",
         sa.Column("id", sa.Uuid(), nullable=False),
