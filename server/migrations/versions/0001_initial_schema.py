@@ -19,6 +19,44 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("source", name=op.f("pk_catalog_state")),
     )
     op.create_table(
+        "crawl_attempts",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "vendor_list", "shop", "keyword", name="targetkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("server", "kind", "key", name=op.f("pk_crawl_attempts")),
+    )
+    op.create_table(
+        "crawl_hosts",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("last_request_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("last_failure", sa.Text(), nullable=True),
+        sa.Column("paused_until", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_crawl_hosts")),
+    )
+    op.create_table(
+        "crawl_item_names",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("item_id", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("server", "item_id", name=op.f("pk_crawl_item_names")),
+    )
+    op.create_table(
         "daily_prices",
         sa.Column(
             "server",
@@ -560,6 +598,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "crawl_detail_tasks",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("listing_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("map_id", sa.Integer(), nullable=False),
+        sa.Column("is_alert_match", sa.Boolean(), nullable=False),
+        sa.Column("is_pending", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["server", "listing_id"],
+            ["listings.server", "listings.id"],
+            name=op.f("fk_crawl_detail_tasks_server_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("server", "listing_id", name=op.f("pk_crawl_detail_tasks")),
+    )
+    op.create_index(
+        op.f("ix_crawl_detail_tasks_server"),
+        "crawl_detail_tasks",
+        ["server"],
+        unique=False,
+        postgresql_where=sa.text("is_pending"),
+    )
     op.create_table(
         "drops",
         sa.Column("monster_id", sa.Integer(), nullable=False),
