@@ -770,6 +770,7 @@ def upgrade() -> None:
         "recruits",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
         sa.Column(
             "server",
             sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
@@ -812,14 +813,12 @@ def upgrade() -> None:
             ["author_id"], ["users.id"], name=op.f("fk_recruits_author_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_recruits")),
+        sa.UniqueConstraint(
+            "author_id", "idempotency_key", name=op.f("uq_recruits_author_id_idempotency_key")
+        ),
     )
-    op.create_index(op.f("ix_recruits_author_id"), "recruits", ["author_id"], unique=False)
     op.create_index(
-        "ix_recruits_unclosed",
-        "recruits",
-        ["server", "created_at", "id"],
-        unique=False,
-        postgresql_where=sa.text("closed_at IS NULL"),
+        op.f("ix_recruits_created_at_id"), "recruits", ["created_at", "id"], unique=False
     )
     op.create_table(
         "saves",
