@@ -1,0 +1,13 @@
+from collections.abc import Awaitable, Callable
+
+from stallwatch.database import open_database
+from stallwatch.settings import Settings
+
+SEEDS: list[Callable[..., Awaitable[None]]] = []
+
+
+async def seed_database(settings: Settings) -> None:
+    """Add the sample data of every area in one transaction."""
+    async with open_database(settings.database_url) as sessions, sessions.begin() as session:
+        for seed in SEEDS:
+            await seed(session, settings=settings)

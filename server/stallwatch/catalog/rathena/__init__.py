@@ -1,1 +1,0 @@
-"""Reads the classic (pre-renewal) database of an rAthena checkout."""
