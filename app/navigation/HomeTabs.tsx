@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { MarketScreen } from '@/app/market/MarketScreen';
+import { TabBar } from '@/components/navigation/TabBar';
+
+export type HomeTabParamList = {
+  Market: undefined;
+  Alerts: { view?: 'rules' | 'inbox' } | undefined;
+  Database: undefined;
+  Community: undefined;
+  Tools: undefined;
+};
+
+const Tab = createBottomTabNavigator<HomeTabParamList>();
+
+export function HomeTabs() {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Market" component={MarketScreen} />
+    </Tab.Navigator>
+  );
+}

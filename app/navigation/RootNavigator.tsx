@@ -1,0 +1,116 @@
+import {
+  createNavigationContainerRef,
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type Theme,
+} from '@react-navigation/native';
+import { Fragment, useEffect, useState, type ReactNode } from 'react';
+
+import { ACCOUNT_PATHS, accountScreens } from '@/app/account/routes';
+import { ALERTS_PATHS, alertsScreens } from '@/app/alerts/routes';
+import { CATALOG_PATHS, catalogScreens } from '@/app/catalog/routes';
+import { COMMUNITY_PATHS, communityScreens } from '@/app/community/routes';
+import { MARKET_PATHS, marketScreens } from '@/app/market/routes';
+import { MODERATION_PATHS, moderationScreens } from '@/app/moderation/routes';
+import { OUTFITS_PATHS, outfitsScreens } from '@/app/outfits/routes';
+import { PLANNER_PATHS, plannerScreens } from '@/app/planner/routes';
+import { PRICES_PATHS, pricesScreens } from '@/app/prices/routes';
+import { RECRUITMENT_PATHS, recruitmentScreens } from '@/app/recruitment/routes';
+import { HomeTabs } from '@/app/navigation/HomeTabs';
+import { Stack, type RootStackParamList } from '@/app/navigation/stack';
+import { FONT_FAMILIES, THEME_COLORS } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { useTheme, type ColorScheme } from '@/hooks/useTheme';
+import { sessionEndEmitter } from '@/stores/session';
+
+const LINKING: LinkingOptions<RootStackParamList> = {
+  prefixes: ['stallwatch://'],
+  config: {
+    // A linked screen opens over Home, so Back always has somewhere to go.
+    initialRouteName: 'Home',
+    screens: {
+      Home: {
+        screens: {
+          Market: '',
+          Alerts: 'alerts',
+          Database: 'database',
+          Community: 'community',
+          Tools: 'tools',
+        },
+      },
+      ...ACCOUNT_PATHS,
+      ...ALERTS_PATHS,
+      ...CATALOG_PATHS,
+      ...COMMUNITY_PATHS,
+      ...MARKET_PATHS,
+      ...MODERATION_PATHS,
+      ...OUTFITS_PATHS,
+      ...PLANNER_PATHS,
+      ...PRICES_PATHS,
+      ...RECRUITMENT_PATHS,
+    },
+  },
+};
+
+const navigationRef = createNavigationContainerRef<RootStackParamList>();
+
+function createNavigationTheme(scheme: ColorScheme): Theme {
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const { background, surface, text, border, positive } = THEME_COLORS[scheme];
+  const font = { fontFamily: FONT_FAMILIES.label, fontWeight: 'normal' } as const;
+  return {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background, card: surface, text, border, primary: positive },
+    fonts: { regular: font, medium: font, bold: font, heavy: font },
+  };
+}
+
+const NAVIGATION_THEMES = {
+  light: createNavigationTheme('light'),
+  dark: createNavigationTheme('dark'),
+};
+
+/** `children` mount once navigation is ready, so their effects can navigate. */
+export function RootNavigator({ children }: { children: ReactNode }) {
+  const { scheme } = useTheme();
+  const locale = useLocale();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(
+    () =>
+      sessionEndEmitter.subscribe(({ reason }) => {
+        if (reason === 'expired' && navigationRef.isReady()) navigationRef.navigate('SignIn');
+      }),
+    [],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={LINKING}
+      theme={NAVIGATION_THEMES[scheme]}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        // `t` is not reactive, so a change of language mounts each screen's content again.
+        screenLayout={({ children: screen }) => <Fragment key={locale}>{screen}</Fragment>}
+      >
+        <Stack.Screen name="Home" component={HomeTabs} />
+        {accountScreens}
+        {alertsScreens}
+        {catalogScreens}
+        {communityScreens}
+        {marketScreens}
+        {moderationScreens}
+        {outfitsScreens}
+        {plannerScreens}
+        {pricesScreens}
+        {recruitmentScreens}
+      </Stack.Navigator>
+      {isReady && children}
+    </NavigationContainer>
+  );
+}

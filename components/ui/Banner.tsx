@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+
+const FILLS = { warning: 'bg-warningSurface', error: 'bg-negativeSurface', info: 'bg-selected' };
+
+interface BannerProps {
+  message: string;
+  tone?: keyof typeof FILLS;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+/** An inline notice. Screen readers announce one whose `tone` is "error". */
+export function Banner({ message, tone = 'warning', icon, action }: BannerProps) {
+  useEffect(() => {
+    if (tone === 'error') AccessibilityInfo.announceForAccessibility(message);
+  }, [message, tone]);
+
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      className={`min-h-button flex-row items-center gap-3 rounded-card px-3.5 ${FILLS[tone]}`}
+    >
+      <Icon
+        name={icon ?? (tone === 'info' ? 'information-circle-outline' : 'alert-circle-outline')}
+      />
+      <Text variant="caption" className="flex-1 py-2.5">
+        {message}
+      </Text>
+      {action && <TextButton color="text" {...action} />}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+
+interface SectionHeaderProps {
+  title: string;
+  action?: { label: string; onPress: () => void; disabled?: boolean };
+}
+
+export function SectionHeader({ title, action }: SectionHeaderProps) {
+  return (
+    <View className="min-h-touch flex-row items-center justify-between gap-3 pl-0.5">
+      <Text role="heading" variant="heading" className="shrink">
+        {title}
+      </Text>
+      {action && <TextButton {...action} />}
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+export const errors = {
+  title: '불러오지 못했어요',
+  offlineTitle: '오프라인 상태예요',
+  unknown: '문제가 생겼어요. 다시 시도해 주세요.',
+  network: 'Stallwatch에 연결할 수 없어요. 연결을 확인하고 다시 시도해 주세요.',
+  timeout: '시간이 너무 오래 걸려요. 다시 시도해 주세요.',
+  unauthorized: '계속하려면 로그인해 주세요.',
+  forbidden: '이 계정으로는 할 수 없는 작업이에요.',
+  banned: '지금은 글쓰기가 제한된 계정이에요.',
+  not_found: '더 이상 볼 수 없는 내용이에요.',
+  conflict: '그사이 내용이 바뀌었어요. 새로고침 후 다시 시도해 주세요.',
+  validation_error: '입력한 내용을 확인하고 다시 시도해 주세요.',
+  rate_limited: '요청이 너무 많아요. %{duration} 후에 다시 시도해 주세요.',
+  service_unavailable: '서버에 문제가 있어요. 잠시 후 다시 시도해 주세요.',
+};

@@ -1,0 +1,20 @@
+/** Replacements for the phone services that the browser preview lacks. */
+
+import type { Services } from '@/lib/services/services';
+import { showToast } from '@/stores/toast';
+
+const TOKEN_KEY = 'stallwatch.dev.token';
+
+export const browserServices = {
+  tokenStore: {
+    getToken: async () => localStorage.getItem(TOKEN_KEY),
+    setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+    deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+  },
+  shareSheet: {
+    async shareText(text) {
+      await navigator.clipboard.writeText(text);
+      showToast({ message: 'Copied to the clipboard' });
+    },
+  },
+} satisfies Partial<Services>;

@@ -1,0 +1,28 @@
+/** The development entry: the same app as `/index.ts`, with fakes handed in. */
+
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { App } from '@/app/App';
+import { AdPlaceholder } from '@/dev/fakes/AdPlaceholder';
+import { browserServices } from '@/dev/fakes/browserServices';
+import { API_URL } from '@/dev/serviceUrls';
+import { unavailablePushGateway } from '@/lib/services/pushGateway';
+import type { Services } from '@/lib/services/services';
+import { systemShareSheet } from '@/lib/services/shareSheet';
+import { secureTokenStore } from '@/lib/services/tokenStore';
+
+const services: Services = {
+  apiUrl: API_URL,
+  tokenStore: secureTokenStore,
+  shareSheet: systemShareSheet,
+  pushGateway: unavailablePushGateway,
+  AdSlot: AdPlaceholder,
+  ...(Platform.OS === 'web' && browserServices),
+};
+
+function DevelopmentApp() {
+  return <App services={services} />;
+}
+
+registerRootComponent(DevelopmentApp);

@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/app/App';
+import { unavailablePushGateway } from '@/lib/services/pushGateway';
+import type { Services } from '@/lib/services/services';
+import { systemShareSheet } from '@/lib/services/shareSheet';
+import { secureTokenStore } from '@/lib/services/tokenStore';
+
+const services: Services = {
+  // app.config.js stops the build unless this is an HTTPS URL.
+  apiUrl: process.env.EXPO_PUBLIC_API_URL as string,
+  tokenStore: secureTokenStore,
+  shareSheet: systemShareSheet,
+  // A platform build replaces these two: see docs/platform-build.md.
+  pushGateway: unavailablePushGateway,
+  AdSlot: () => null,
+};
+
+registerRootComponent(() => createElement(App, { services }));

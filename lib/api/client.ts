@@ -1,0 +1,64 @@
+import createClient, { type Client } from 'openapi-fetch';
+
+import { ApiError } from '@/lib/api/errors';
+import type { components, paths } from '@/lib/api/schema';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+export type ApiClient = Client<paths>;
+export type Schemas = components['schemas'];
+
+interface ApiClientOptions {
+  url: string;
+  getToken: () => string | null;
+  /** Called when the server refuses the current token. */
+  onUnauthorized: () => void;
+  /** Called after each request that shows whether the server is available. */
+  onAvailability: (isAvailable: boolean) => void;
+}
+
+async function fetchWithTimeout(request: Request): Promise<Response> {
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    return await fetch(request, { signal: AbortSignal.any([request.signal, timeout.signal]) });
+  } catch (error) {
+    if (request.signal.aborted) throw error;
+    const code = timeout.signal.aborted ? 'timeout' : 'network';
+    throw new ApiError(0, { code, message: `${request.method} ${request.url}: ${code} error` });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const { url, getToken, onUnauthorized, onAvailability } = options;
+
+  async function sendRequest(request: Request): Promise<Response> {
+    const token = getToken();
+    if (token) request.headers.set('Authorization', `Bearer ${token}`);
+    try {
+      const response = await fetchWithTimeout(request);
+      // A late reply to an earlier account's request must not sign out the current one.
+      if (response.status === 401 && token === getToken()) onUnauthorized();
+      // A refused write, such as a rate-limited comment, says nothing about the server.
+      if (request.method === 'GET')
+        onAvailability(response.status < 500 && response.status !== 429);
+      return response;
+    } catch (error) {
+      if (error instanceof ApiError && error.code === 'network') onAvailability(false);
+      throw error;
+    }
+  }
+
+  return createClient<paths>({ baseUrl: url, fetch: sendRequest });
+}
+
+/** Returns the data of a successful reply, or throws an `ApiError`. */
+export async function unwrapResponse<Data>(
+  reply: Promise<{ data?: Data; error?: unknown; response: Response }>,
+): Promise<Data> {
+  const { data, error, response } = await reply;
+  if (response.ok) return data as Data;
+  throw new ApiError(response.status, typeof error === 'object' && error ? error : {});
+}

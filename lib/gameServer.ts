@@ -1,0 +1,3 @@
+export const GAME_SERVERS = ['RO', 'RoZ'] as const;
+
+export type GameServer = (typeof GAME_SERVERS)[number];

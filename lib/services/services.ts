@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+
+import type { PushGateway } from '@/lib/services/pushGateway';
+import type { ShareSheet } from '@/lib/services/shareSheet';
+import type { TokenStore } from '@/lib/services/tokenStore';
+
+export type AdSlot = ComponentType<{ placement: 'list' | 'detail' }>;
+
+/** The adapters that an entry point hands to `<App>`. */
+export interface Services {
+  apiUrl: string;
+  tokenStore: TokenStore;
+  pushGateway: PushGateway;
+  shareSheet: ShareSheet;
+  AdSlot: AdSlot;
+}

@@ -1,0 +1,52 @@
+/** Who is signed in. The token is kept in the `TokenStore`, and the user id beside it. */
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+
+import { createEmitter } from '@/lib/emitter';
+import type { TokenStore } from '@/lib/services/tokenStore';
+
+export const USER_ID_KEY = 'stallwatch.userId';
+
+export interface Session {
+  token: string;
+  userId: string;
+}
+
+export type SessionEndReason = 'signedOut' | 'expired' | 'deleted';
+
+export const useSessionStore = create<{ session: Session | null }>(() => ({ session: null }));
+
+/** Stores that hold an account's data subscribe here to clear it. */
+export const sessionEndEmitter = createEmitter<{ userId: string; reason: SessionEndReason }>();
+
+export function useUserId(): string | null {
+  return useSessionStore((state) => state.session?.userId ?? null);
+}
+
+export function getSessionToken(): string | null {
+  return useSessionStore.getState().session?.token ?? null;
+}
+
+export async function restoreSession(tokenStore: TokenStore): Promise<void> {
+  // iOS keeps the keychain after an uninstall, so a token without a user id is ignored.
+  const [token, userId] = await Promise.all([
+    tokenStore.getToken(),
+    AsyncStorage.getItem(USER_ID_KEY),
+  ]);
+  useSessionStore.setState({ session: token && userId ? { token, userId } : null });
+}
+
+export async function startSession(tokenStore: TokenStore, session: Session): Promise<void> {
+  await tokenStore.setToken(session.token);
+  await AsyncStorage.setItem(USER_ID_KEY, session.userId);
+  useSessionStore.setState({ session });
+}
+
+export async function endSession(tokenStore: TokenStore, reason: SessionEndReason): Promise<void> {
+  const { session } = useSessionStore.getState();
+  if (!session) return;
+  useSessionStore.setState({ session: null });
+  sessionEndEmitter.emit({ userId: session.userId, reason });
+  await Promise.all([tokenStore.deleteToken(), AsyncStorage.removeItem(USER_ID_KEY)]);
+}

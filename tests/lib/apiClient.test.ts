@@ -1,0 +1,70 @@
+import { createApiClient, REQUEST_TIMEOUT_MS, unwrapResponse } from '@/lib/api/client';
+import { ApiError, getErrorMessage } from '@/lib/api/errors';
+import { FAKE_API_URL, installFakeApi } from '@/tests/support/fakeApi';
+
+function setUpClient() {
+  const api = installFakeApi({ 'GET /health': { status: 'ok' } });
+  const options = {
+    url: FAKE_API_URL,
+    getToken: jest.fn(() => 'token'),
+    onUnauthorized: jest.fn(),
+    onAvailability: jest.fn(),
+  };
+  const client = createApiClient(options);
+  return { api, options, getHealth: () => unwrapResponse(client.GET('/health')) };
+}
+
+afterEach(() => jest.useRealTimers());
+
+it('sends the token as a bearer header', async () => {
+  const { api, getHealth } = setUpClient();
+
+  await getHealth();
+
+  expect(api.requests[0].authorization).toBe('Bearer token');
+});
+
+it('reports a refused token', async () => {
+  const { api, options, getHealth } = setUpClient();
+  api.forcedStatus = 401;
+
+  await expect(getHealth()).rejects.toMatchObject({ code: 'unauthorized' });
+
+  expect(options.onUnauthorized).toHaveBeenCalledTimes(1);
+});
+
+it("ignores a late 401 for an earlier account's token", async () => {
+  const { api, options, getHealth } = setUpClient();
+  api.forcedStatus = 401;
+  options.getToken.mockReturnValueOnce('earlier-token');
+
+  await expect(getHealth()).rejects.toBeInstanceOf(ApiError);
+
+  expect(options.onUnauthorized).not.toHaveBeenCalled();
+});
+
+it.each([429, 500])('reports the server as unavailable on %d', async (status) => {
+  const { api, options, getHealth } = setUpClient();
+  api.forcedStatus = status;
+
+  await expect(getHealth()).rejects.toMatchObject({ status });
+
+  expect(options.onAvailability).toHaveBeenLastCalledWith(false);
+});
+
+it('times out after 10 seconds', async () => {
+  jest.useFakeTimers();
+  const { api, getHealth } = setUpClient();
+  api.delayMs = 60_000;
+
+  const failure = getHealth().catch((error) => error);
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  expect(await failure).toMatchObject({ code: 'timeout' });
+});
+
+it('rounds the wait of a rate limit up', () => {
+  const error = new ApiError(429, { code: 'rate_limited', retryAfterSeconds: 90 });
+
+  expect(getErrorMessage(error)).toBe('Too many requests. Try again in 2 min.');
+});

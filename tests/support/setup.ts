@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { setLocale } from '@/lib/i18n';
+import { useConfirmationStore } from '@/stores/confirmation';
+import { useConnectionStore } from '@/stores/connection';
+import { usePreferences } from '@/stores/preferences';
+import { useSessionStore } from '@/stores/session';
+import { useToastStore } from '@/stores/toast';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// The app loads fonts before its first screen. Unloaded, each icon would update after its test.
+jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
+
+beforeEach(async () => {
+  useConfirmationStore.setState(useConfirmationStore.getInitialState());
+  useConnectionStore.setState(useConnectionStore.getInitialState());
+  usePreferences.setState(usePreferences.getInitialState());
+  useSessionStore.setState(useSessionStore.getInitialState());
+  useToastStore.setState(useToastStore.getInitialState());
+  setLocale('en');
+  await AsyncStorage.clear();
+});
