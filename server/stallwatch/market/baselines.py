@@ -10,7 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from stallwatch.game_server import GameServer
 from stallwatch.market import pricing
 from stallwatch.market.bulk_sql import build_any_condition, synchronize_rows
+from stallwatch.market.live_prices import build_live_items_condition
 from stallwatch.market.models import Deal, Listing, PriceBaseline, PricePoint, SearchEntry
+from stallwatch.market.write_lock import lock_market
+from stallwatch.signals import Channel, publish_signal
 
 
 def build_baseline_join(model: type[Listing] | type[SearchEntry]) -> ColumnElement[bool]:
@@ -22,7 +25,7 @@ def build_baseline_join(model: type[Listing] | type[SearchEntry]) -> ColumnEleme
     )
 
 
-def select_daily_medians(
+def _select_daily_medians(
     *,
     server: GameServer,
     item_id: SQLColumnExpression[int] | int,
@@ -46,6 +49,35 @@ def select_daily_medians(
     )
 
 
+async def fetch_reference_price(
+    session: AsyncSession, *, server: GameServer, variant: pricing.Variant, today: date
+) -> int | None:
+    """Return the reference price of any variant. One without live listings has no baseline."""
+    stored_price = select(PriceBaseline.reference_price).filter_by(
+        server=server, **variant._asdict()
+    )
+    result = await session.execute(
+        select(
+            stored_price.scalar_subquery(),
+            _select_daily_medians(server=server, today=today, **variant._asdict()),
+        )
+    )
+    reference_price, daily_medians = result.one()
+    return reference_price or pricing.compute_reference_price(
+        daily_medians=daily_medians, live_prices=[]
+    )
+
+
+async def refresh_all_baselines(session: AsyncSession, *, server: GameServer, today: date) -> None:
+    """Apply the daily medians of a completed day to every item that is on sale."""
+    await lock_market(session, server)
+    item_ids = await session.scalars(
+        select(PriceBaseline.item_id).where(PriceBaseline.server == server).distinct()
+    )
+    if await refresh_baselines(session, server=server, item_ids=item_ids.all(), today=today):
+        await publish_signal(session, Channel.MARKET_CHANGED, server)
+
+
 async def refresh_baselines(
     session: AsyncSession, *, server: GameServer, item_ids: Collection[int], today: date
 ) -> bool:
@@ -54,7 +86,7 @@ async def refresh_baselines(
     The caller holds the market lock.
     """
     variant_columns = (SearchEntry.item_id, SearchEntry.refine, SearchEntry.has_cards)
-    daily_medians = select_daily_medians(
+    daily_medians = _select_daily_medians(
         server=server,
         item_id=SearchEntry.item_id,
         refine=SearchEntry.refine,
@@ -68,12 +100,7 @@ async def refresh_baselines(
             func.array_agg(SearchEntry.price).label("prices"),
             daily_medians.label("daily_medians"),
         )
-        .where(
-            SearchEntry.server == server,
-            SearchEntry.is_primary,
-            SearchEntry.has_cards.is_not(None),
-            build_any_condition(SearchEntry.item_id, item_ids),
-        )
+        .where(build_live_items_condition(server, item_ids), SearchEntry.has_cards.is_not(None))
         .group_by(*variant_columns)
     )
     baselines: list[dict[str, Any]] = []

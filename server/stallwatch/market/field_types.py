@@ -13,6 +13,8 @@ MAX_PRICE = 10**15
 MAX_NAME_LENGTH = 100
 
 Price = Annotated[int, Field(ge=1, le=MAX_PRICE)]
+PriceBound = Annotated[int, Field(ge=0, le=MAX_PRICE)]
+Percent = Annotated[int, Field(ge=1, le=99)]
 Refine = Annotated[int, Field(ge=0, le=MAX_REFINE)]
 Name = Annotated[str, Field(min_length=1, max_length=MAX_NAME_LENGTH), BeforeValidator(clean_text)]
 SearchText = Annotated[str, Field(max_length=MAX_NAME_LENGTH), BeforeValidator(clean_text)]

@@ -22,6 +22,7 @@ from stallwatch.market.listing_merge import CatalogExcerpt, ListingValues, merge
 from stallwatch.market.match_queue import queue_listings
 from stallwatch.market.models import DailyPrice, Listing, PricePointTask, Sighting
 from stallwatch.market.search_index import index_listings
+from stallwatch.market.source_status import record_source_success
 from stallwatch.market.write_lock import lock_market
 from stallwatch.normalization import normalize_text
 from stallwatch.signals import Channel, publish_signal
@@ -52,6 +53,16 @@ async def ingest_listings(
     for server, sightings in sorted(sightings_by_server.items()):
         await lock_market(session, server)
         await _ingest_sightings(session, server, list(sightings.values()), time_zone, counts)
+    return counts
+
+
+async def ingest_feed_listings(
+    session: AsyncSession, *, listings: Sequence[ListingInput], time_zone: ZoneInfo
+) -> IngestCounts:
+    """Ingest `listings`, and count their delivery as a successful read of their servers."""
+    counts = await ingest_listings(session, listings=listings, time_zone=time_zone)
+    for server in sorted({listing.server for listing in listings}):
+        await record_source_success(session, server=server)
     return counts
 
 

@@ -164,7 +164,13 @@ class SearchEntry(Base):
             postgresql_include=["refine", "slots", "category"],
             postgresql_where=text("is_primary"),
         ),
-        Index(None, "server", "first_seen_at", "listing_id", postgresql_where=text("is_primary")),
+        Index(
+            "ix_search_entries_newest",
+            "server",
+            text("first_seen_at DESC"),
+            "listing_id",
+            postgresql_where=text("is_primary"),
+        ),
         Index(
             None,
             "server",

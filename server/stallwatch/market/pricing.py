@@ -3,6 +3,8 @@
 from collections.abc import Sequence
 from typing import NamedTuple
 
+# Fewer listings than this give no price position and no price check figure.
+MIN_SAMPLE_SIZE = 3
 MIN_COMPARABLE_COUNT = 5
 OUTLIER_FACTOR = 5
 REFERENCE_DAY_COUNT = 7

@@ -76,12 +76,13 @@ async def _reserve_queue_slot(
 ) -> bool:
     # The lock keeps concurrent searches from exceeding the bounds together.
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"demand:{server}"))))
-    # Search-as-you-type sends each prefix of a name. Only the last one is worth a crawl.
+    # Search-as-you-type sends each prefix of a name, and only the last one is worth a crawl. The
+    # final character is ignored, since a Korean syllable changes while it is typed.
     await session.execute(
         delete(SearchDemand).where(
             SearchDemand.server == server,
             SearchDemand.requester_hash == requester_hash,
-            func.starts_with(normalized_keyword, SearchDemand.normalized_keyword),
+            func.starts_with(normalized_keyword, func.left(SearchDemand.normalized_keyword, -1)),
         )
     )
     pending = await list_pending_demands(session, server=server)

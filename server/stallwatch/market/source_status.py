@@ -1,13 +1,18 @@
 """Whether a server's listings are current. The crawler and the ingest feed report here."""
 
-from sqlalchemy import func
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.clock import get_current_time
 from stallwatch.game_server import GameServer
 from stallwatch.market.bulk_sql import upsert_rows
-from stallwatch.market.models import SourceStatus
+from stallwatch.market.models import SearchEntry, SourceStatus
+from stallwatch.market.schemas import MarketStatus, SourceState
+
+_SELECT_STATE = select(SourceStatus.last_success_at, SourceStatus.failing_since).where(
+    SourceStatus.server == bindparam("server")
+)
 
 
 async def record_source_success(session: AsyncSession, *, server: GameServer) -> None:
@@ -27,3 +32,16 @@ async def record_source_failure(session: AsyncSession, *, server: GameServer) ->
             set_={"failing_since": func.coalesce(SourceStatus.failing_since, now)},
         )
     )
+
+
+async def fetch_source_state(session: AsyncSession, *, server: GameServer) -> SourceState:
+    row = (await session.execute(_SELECT_STATE, {"server": server})).one_or_none()
+    return SourceState.model_validate(row._asdict()) if row else SourceState()
+
+
+async def fetch_market_status(session: AsyncSession, *, server: GameServer) -> MarketStatus:
+    result = await session.execute(
+        select(func.count()).where(SearchEntry.server == server, SearchEntry.is_primary)
+    )
+    state = await fetch_source_state(session, server=server)
+    return MarketStatus(server=server, listing_count=result.scalar_one(), **dict(state))

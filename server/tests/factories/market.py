@@ -1,9 +1,11 @@
+from datetime import timedelta
 from itertools import count
 from zoneinfo import ZoneInfo
 
 from stallwatch.game_server import GameServer
 from stallwatch.market.ingest import ingest_listings
 from stallwatch.market.ingest_schemas import ListingInput, MegaphoneInput
+from stallwatch.market.market_day import get_market_date
 from stallwatch.market.megaphones import ingest_megaphones
 from stallwatch.market.models import PricePoint
 
@@ -74,3 +76,11 @@ async def create_price_point(session, *, date, median, **overrides):
     session.add(point)
     await session.commit()
     return point
+
+
+async def create_price_history(session, medians, **overrides):
+    """Create one point per median, on consecutive days that end yesterday."""
+    today = get_market_date(MARKET_TIME_ZONE)
+    for age, median in enumerate(reversed(medians), start=1):
+        date = today - timedelta(days=age)
+        await create_price_point(session, date=date, median=median, **overrides)

@@ -1,0 +1,100 @@
+"""Computes price points from the prices that ingest recorded for each day."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from datetime import date, timedelta
+
+from sqlalchemy import and_, delete, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from stallwatch.game_server import GameServer
+from stallwatch.market import pricing
+from stallwatch.market.bulk_sql import build_any_condition, synchronize_rows
+from stallwatch.market.models import DailyPrice, Listing, PricePoint, PricePointTask
+from stallwatch.market.write_lock import lock_market
+
+PRICE_POINT_RETENTION = timedelta(days=90)
+
+
+async def update_queued_price_points(session: AsyncSession, *, today: date) -> None:
+    """Recompute today's points of the items that ingest has queued."""
+    tasks = await session.execute(
+        delete(PricePointTask).returning(PricePointTask.server, PricePointTask.item_ids)
+    )
+    item_ids_by_server: defaultdict[GameServer, set[int]] = defaultdict(set)
+    for server, item_ids in tasks:
+        item_ids_by_server[server].update(item_ids)
+    for server, queued_ids in item_ids_by_server.items():
+        await _write_price_points(session, server, today, queued_ids)
+
+
+async def finalize_past_days(session: AsyncSession, *, server: GameServer, today: date) -> bool:
+    """Write the final points of days before `today`. Return whether there were such days."""
+    is_past = and_(DailyPrice.server == server, DailyPrice.date < today)
+    if await session.scalar(select(DailyPrice.date).where(is_past).limit(1)) is None:
+        return False
+    # An ingest that began before midnight may still be adding prices to the past day.
+    await lock_market(session, server)
+    days = await session.execute(
+        select(DailyPrice.date, func.array_agg(DailyPrice.item_id.distinct()))
+        .where(is_past)
+        .group_by(DailyPrice.date)
+    )
+    for day, item_ids in days:
+        await _write_price_points(session, server, day, item_ids)
+    await session.execute(delete(DailyPrice).where(is_past))
+    return True
+
+
+async def _write_price_points(
+    session: AsyncSession, server: GameServer, day: date, item_ids: Collection[int]
+) -> None:
+    # A seller who reprices may get a new listing id. The old listing is recognized by having
+    # disappeared before that seller's latest identical item appeared, and is not counted.
+    latest_arrival = func.max(Listing.first_seen_at).over(
+        partition_by=(DailyPrice.item_id, DailyPrice.refine, Listing.seller_name, Listing.cards)
+    )
+    is_counted = or_(Listing.seller_name.is_(None), Listing.seen_at >= latest_arrival)
+    prices = (
+        select(DailyPrice, is_counted.label("is_counted"))
+        .join(Listing, and_(Listing.server == server, Listing.id == DailyPrice.listing_id))
+        .where(
+            DailyPrice.server == server,
+            DailyPrice.date == day,
+            DailyPrice.has_cards.is_not(None),
+            build_any_condition(DailyPrice.item_id, item_ids),
+        )
+        .subquery()
+    )
+    variant_columns = (prices.c.item_id, prices.c.refine, prices.c.has_cards)
+    variants = await session.execute(
+        select(*variant_columns, func.array_agg(prices.c.price))
+        .where(prices.c.is_counted)
+        .group_by(*variant_columns)
+    )
+    points = []
+    for item_id, refine, has_cards, variant_prices in variants:
+        statistics = pricing.compute_statistics(pricing.remove_outliers(variant_prices))
+        points.append(
+            {
+                "server": server,
+                "item_id": item_id,
+                "refine": refine,
+                "has_cards": has_cards,
+                "date": day,
+                "min": statistics.min,
+                "median": statistics.median,
+                "max": statistics.max,
+                "count": statistics.sample_size,
+            }
+        )
+    scope = and_(
+        PricePoint.server == server,
+        PricePoint.date == day,
+        build_any_condition(PricePoint.item_id, item_ids),
+    )
+    await synchronize_rows(session, PricePoint, points, scope=scope)
+
+
+async def delete_old_price_points(session: AsyncSession, *, today: date) -> None:
+    await session.execute(delete(PricePoint).where(PricePoint.date < today - PRICE_POINT_RETENTION))

@@ -1,0 +1,187 @@
+"""The SQL of a search.
+
+A search is a set of named filter values. Each combination of names has one statement, built once,
+since building it costs more than running it.
+"""
+
+from functools import lru_cache
+from typing import Any
+
+from sqlalchemy import (
+    CTE,
+    BigInteger,
+    ColumnElement,
+    Select,
+    and_,
+    any_,
+    bindparam,
+    exists,
+    false,
+    func,
+    select,
+    true,
+)
+from sqlalchemy.orm import aliased
+
+from stallwatch.market.baselines import build_baseline_join
+from stallwatch.market.listing_rows import select_listing_rows
+from stallwatch.market.models import Listing, NameRole, PriceBaseline, SearchEntry, SearchName
+from stallwatch.market.schemas import ListingSort
+
+MAX_MATCHED_ITEMS = 8
+
+AnySelect = Select[*tuple[Any, ...]]
+
+
+def _build_contains_condition(parameter_name: str) -> ColumnElement[bool]:
+    return func.strpos(SearchName.normalized_name, bindparam(parameter_name)) > 0
+
+
+# The first of these that a search uses selects the entries; the others narrow the result.
+NAME_FILTERS = {
+    "keyword": _build_contains_condition("keyword"),
+    "card_id": and_(SearchName.role == NameRole.CARD, SearchName.item_id == bindparam("card_id")),
+    "card": and_(SearchName.role == NameRole.CARD, _build_contains_condition("card")),
+    "enchant": and_(SearchName.role == NameRole.ENCHANT, _build_contains_condition("enchant")),
+}
+_ENTRY_FILTERS = {
+    "item_id": SearchEntry.item_id == bindparam("item_id"),
+    "category": SearchEntry.category == bindparam("category"),
+    "refine": SearchEntry.refine == bindparam("refine"),
+    "min_refine": SearchEntry.refine >= bindparam("min_refine"),
+    "max_refine": SearchEntry.refine <= bindparam("max_refine"),
+    "slots": SearchEntry.slots == bindparam("slots"),
+    "min_price": SearchEntry.price >= bindparam("min_price"),
+    "max_price": SearchEntry.price <= bindparam("max_price"),
+    # The SQL form of `compute_discount_percent(...) >= min_discount_percent`.
+    "min_discount_percent": exists().where(
+        build_baseline_join(SearchEntry),
+        PriceBaseline.has_cards == false(),
+        (PriceBaseline.reference_price - SearchEntry.price) * 100
+        >= PriceBaseline.reference_price * bindparam("min_discount_percent"),
+    ),
+}
+
+
+def _select_matches(filter_names: frozenset[str]) -> AnySelect:
+    """Select one row per matching live listing."""
+    server = bindparam("server", type_=SearchEntry.server.type)
+    statement = select(
+        SearchEntry.listing_id, SearchEntry.price, SearchEntry.first_seen_at, SearchEntry.item_id
+    ).where(*(condition for name, condition in _ENTRY_FILTERS.items() if name in filter_names))
+    # As an array, the name ids are computed first and then looked up in the index.
+    name_id_arrays = [
+        func.array(
+            select(SearchName.id).where(SearchName.server == server, condition).scalar_subquery()
+        )
+        for name, condition in NAME_FILTERS.items()
+        if name in filter_names
+    ]
+    if not name_id_arrays:
+        return statement.where(SearchEntry.server == server, SearchEntry.is_primary)
+
+    statement = statement.where(SearchEntry.name_id == any_(name_id_arrays[0])).distinct()
+    for name_ids in name_id_arrays[1:]:
+        other = aliased(SearchEntry)
+        has_name = and_(other.server == server, other.name_id == any_(name_ids))
+        statement = statement.where(
+            SearchEntry.listing_id.in_(select(other.listing_id).where(has_name))
+        )
+    return statement
+
+
+@lru_cache(maxsize=256)
+def build_count_statement(filter_names: frozenset[str]) -> Select[int]:
+    return select(func.count()).select_from(_select_matches(filter_names).subquery())
+
+
+@lru_cache(maxsize=256)
+def build_search_statement(filter_names: frozenset[str], sort: ListingSort) -> AnySelect:
+    """Select a page of listings with the summary of all matches repeated on each row.
+
+    An empty page yields one row whose listing columns are null.
+    """
+    is_name_search = not filter_names.isdisjoint(NAME_FILTERS)
+    # Without a name or an item, most listings match. Each use of `matches` then reads the index
+    # that suits it, which is faster than storing and sorting all rows.
+    is_selective = is_name_search or "item_id" in filter_names
+    matches = _select_matches(filter_names).cte("matches")
+    matches = matches.prefix_with("MATERIALIZED" if is_selective else "NOT MATERIALIZED")
+
+    summary = _select_summary(matches)
+    if is_name_search:
+        summary = summary.add_columns(*_select_item_counts(matches))
+    summary_row = summary.cte("summary").prefix_with("MATERIALIZED")
+    page = _select_page(matches, sort, has_cursor="after_id" in filter_names).subquery("page")
+    return (
+        select(summary_row, page)
+        .select_from(summary_row.outerjoin(page, true()))
+        .order_by(*_build_ordering(page.c.price, page.c.first_seen_at, page.c.id, sort))
+    )
+
+
+def _select_summary(matches: CTE) -> AnySelect:
+    totals = select(
+        func.count().label("match_count"),
+        func.min(matches.c.price).label("min_price"),
+        func.max(matches.c.price).label("max_price"),
+    ).subquery("totals")
+    middle_prices = (
+        select(matches.c.price)
+        .order_by(matches.c.price)
+        .offset(func.greatest(totals.c.match_count - 1, 0) // 2)
+        .limit(2 - totals.c.match_count % 2)
+        .correlate(totals)
+        .subquery("middle_prices")
+    )
+    median = select(func.floor(func.avg(middle_prices.c.price)).cast(BigInteger))
+    return select(totals, median.scalar_subquery().label("median_price"))
+
+
+def _select_item_counts(matches: CTE) -> list[ColumnElement[Any]]:
+    items = (
+        select(matches.c.item_id, func.count().label("listing_count"))
+        .group_by(matches.c.item_id)
+        .cte("matched_items")
+    )
+    ordering = (items.c.listing_count.desc(), items.c.item_id)
+    top_ids, top_counts = (
+        func.array(select(column).order_by(*ordering).limit(MAX_MATCHED_ITEMS).scalar_subquery())
+        for column in (items.c.item_id, items.c.listing_count)
+    )
+    return [
+        select(func.count()).select_from(items).scalar_subquery().label("matched_item_count"),
+        top_ids.label("top_item_ids"),
+        top_counts.label("top_item_counts"),
+    ]
+
+
+def _select_page(matches: CTE, sort: ListingSort, *, has_cursor: bool) -> AnySelect:
+    price, first_seen_at, listing_id = (
+        matches.c.price,
+        matches.c.first_seen_at,
+        matches.c.listing_id,
+    )
+    page_ids = select(listing_id).order_by(*_build_ordering(price, first_seen_at, listing_id, sort))
+    if has_cursor:
+        column = price if sort is ListingSort.PRICE else first_seen_at
+        last_value = bindparam("after_value", type_=column.type)
+        # The first condition bounds the index scan; the second settles ties by id.
+        is_at_or_after = column >= last_value if sort is ListingSort.PRICE else column <= last_value
+        page_ids = page_ids.where(
+            is_at_or_after, (column != last_value) | (listing_id > bindparam("after_id"))
+        )
+    page_ids = page_ids.limit(bindparam("row_limit"))
+    return select_listing_rows().where(
+        Listing.server == bindparam("server"),
+        Listing.id == any_(func.array(page_ids.scalar_subquery())),
+    )
+
+
+def _build_ordering(
+    price: ColumnElement[Any],
+    first_seen_at: ColumnElement[Any],
+    listing_id: ColumnElement[Any],
+    sort: ListingSort,
+) -> tuple[ColumnElement[Any], ...]:
+    return (price if sort is ListingSort.PRICE else first_seen_at.desc(), listing_id)
