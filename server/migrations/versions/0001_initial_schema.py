@@ -342,9 +342,9 @@ def upgrade() -> None:
         ],
     )
     op.create_index(
-        op.f("ix_search_entries_server_first_seen_at_listing_id"),
+        "ix_search_entries_newest",
         "search_entries",
-        ["server", "first_seen_at", "listing_id"],
+        ["server", sa.literal_column("first_seen_at DESC"), "listing_id"],
         unique=False,
         postgresql_where=sa.text("is_primary"),
     )
