@@ -18,6 +18,8 @@ const LIGHT_COLORS = {
   headerGradientStart: '#C5F8CE',
   panelGradientStart: '#D0FFD4',
   panelGradientEnd: '#ADF5D1',
+  /** The disc behind an illustration on a panel. */
+  spotlight: '#FFFFFF80',
   positive: '#067A46',
   negative: '#C92A2A',
   negativeSurface: '#FFECEC',
@@ -49,6 +51,7 @@ const DARK_COLORS: ThemeColors = {
   headerGradientStart: '#0F3A27',
   panelGradientStart: '#14432D',
   panelGradientEnd: '#0F2F21',
+  spotlight: '#ADF5D159',
   positive: '#26FF91',
   negative: '#FF7B72',
   negativeSurface: '#3B1917',

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GameIcon } from '@/components/ui/GameIcon';
@@ -10,20 +11,27 @@ interface CategoryTileProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
+  /** Replaces the icon. */
+  image?: ReactNode;
+  /** Grows and shrinks to share a row that does not scroll. */
+  isFlexible?: boolean;
+  accessibilityLabel?: string;
 }
 
 /** A square tile with a game icon, underlined while selected. Put several in a `ChipRow`. */
-export function CategoryTile({ icon, label, isSelected, onPress }: CategoryTileProps) {
+export function CategoryTile(props: CategoryTileProps) {
+  const { icon, label, isSelected, onPress, image, isFlexible, accessibilityLabel } = props;
   const { colors } = useTheme();
   const color = isSelected ? 'positive' : 'textMuted';
   return (
     <Touchable
       role="tab"
+      aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
-      className={`min-h-16 min-w-16 items-center justify-center gap-1 overflow-hidden rounded-control px-1.5 py-2 ${isSelected ? 'bg-selected' : 'bg-surface'}`}
+      className={`min-h-16 items-center justify-center gap-1 overflow-hidden rounded-control py-2 ${isFlexible ? 'grow px-0.5' : 'min-w-16 px-1.5'} ${isSelected ? 'bg-selected' : 'bg-surface'}`}
     >
-      <GameIcon name={icon} size={26} fill={colors[color]} />
+      {image ?? <GameIcon name={icon} size={26} fill={colors[color]} />}
       <Text variant="smallLabel" color={color}>
         {label}
       </Text>
