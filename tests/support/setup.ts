@@ -20,6 +20,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 // The app loads fonts before its first screen. Unloaded, each icon would update after its test.
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
 

@@ -5,6 +5,7 @@ import { prices } from './prices';
 import { alerts } from './alerts';
 import { catalog } from './catalog';
 import { planner } from './planner';
+import { saves } from './saves';
 import { outfits } from './outfits';
 import { community } from './community';
 import { recruitment } from './recruitment';
@@ -19,6 +20,7 @@ export const ko = {
   alerts,
   catalog,
   planner,
+  saves,
   outfits,
   community,
   recruitment,
