@@ -18,6 +18,7 @@ from stallwatch.api import create_unconfigured_app
 from stallwatch.catalog import commands as catalog_commands
 from stallwatch.catalog.seed_catalog import load_seed_catalog
 from stallwatch.crawler import commands as crawler_commands
+from stallwatch.crawler.sources import SourceSettingsError, validate_source_settings
 from stallwatch.database import create_engine, create_session_factory
 from stallwatch.log_config import configure_logging
 from stallwatch.migration import upgrade_schema
@@ -76,9 +77,11 @@ def serve(
 @cli.command()
 def worker() -> None:
     """Run the crawl, matching, push and cleanup jobs."""
+    settings = Settings()
+    validate_source_settings(settings)
     signal.signal(signal.SIGTERM, lambda *_: signal.raise_signal(signal.SIGINT))
     with suppress(KeyboardInterrupt):
-        asyncio.run(run_worker(Settings()))
+        asyncio.run(run_worker(settings))
 
 
 @cli.command()
@@ -105,6 +108,8 @@ def main() -> None:
             raise
         problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
         _exit_with_message(f"Invalid environment variables. {'; '.join(problems)}")
+    except SourceSettingsError as error:
+        _exit_with_message(f"Invalid environment variables. {error}")
     except DBAPIError as error:
         _exit_with_message(f"The database at DATABASE_URL reported: {error.orig}")
     except OSError as error:

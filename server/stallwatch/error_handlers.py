@@ -10,7 +10,7 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
-from stallwatch.errors import ApiError, InvalidFieldError, ServiceUnavailableError
+from stallwatch.errors import ApiError, ConflictError, InvalidFieldError, ServiceUnavailableError
 from stallwatch.schemas import ApiModel
 
 logger = structlog.get_logger()
@@ -58,6 +58,13 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
         body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
         return _render_response(error.status_code, body, dict(error.headers or {}))
+
+    @app.exception_handler(exc.IntegrityError)
+    async def handle_concurrent_deletion(_: Request, error: exc.IntegrityError) -> JSONResponse:
+        """Report a row, such as an account, that was deleted while the request referred to it."""
+        if getattr(error.orig, "sqlstate", None) != asyncpg.ForeignKeyViolationError.sqlstate:
+            raise error
+        return _render_api_error(ConflictError("A row that the request refers to was deleted"))
 
     @app.exception_handler(ConnectionError)
     @app.exception_handler(TimeoutError)

@@ -1,17 +1,18 @@
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.accounts.models import User
 from stallwatch.accounts.users import delete_user
+from stallwatch.community.images import delete_user_images
+from stallwatch.errors import UnauthorizedError
+from stallwatch.recruitment.join_requests import remove_user_from_recruits
 from stallwatch.settings import Settings
 
 
 async def delete_account_data(session: AsyncSession, *, user: User, settings: Settings) -> None:
-    # The lock makes the user's concurrent writes finish first, and rereads a ban set just now.
-    await session.execute(
-        select(User)
-        .where(User.id == user.id)
-        .with_for_update()
-        .execution_options(populate_existing=True)
-    )
+    # Recruits are locked before the user, in the same order as when a join request is answered.
+    await remove_user_from_recruits(session, user_id=user.id)
+    # The lock waits for the user's uploads in flight, and rereads a ban that was set just now.
+    if not await session.get(User, user.id, with_for_update=True, populate_existing=True):
+        raise UnauthorizedError("The account is already deleted")
+    await delete_user_images(session, user_id=user.id, upload_directory=settings.upload_directory)
     await delete_user(session, user=user, settings=settings)

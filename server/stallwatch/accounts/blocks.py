@@ -21,8 +21,7 @@ async def block_user(session: AsyncSession, *, blocker: User, blocked_id: UUID) 
     if blocked_id == blocker.id:
         raise InvalidFieldError("userId", "must not be the caller's own id")
     await enforce_rate_limit(session, BLOCKS_PER_USER, subject=blocker.id)
-    # FOR KEY SHARE keeps the user from being deleted before the block refers to it.
-    blocked = await session.get(User, blocked_id, with_for_update={"read": True, "key_share": True})
+    blocked = await session.get(User, blocked_id)
     if blocked is None:
         raise NotFoundError(f"No user has the id {blocked_id}")
     await session.execute(

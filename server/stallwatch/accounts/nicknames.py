@@ -7,8 +7,6 @@ MIN_NICKNAME_LENGTH = 2
 MAX_NICKNAME_LENGTH = 16
 
 _ALLOWED_CHARACTERS = re.compile(r"[\w .'\u2018\u2019-]*")
-# Unicode classes the Hangul fillers as letters, but they draw nothing.
-_HANGUL_FILLERS = re.compile(r"[\u115f\u1160\u3164\uffa0]")
 # The app shows these labels in place of a nickname or beside one.
 _RESERVED_NICKNAMES = frozenset(
     map(normalize_text, ["deleted user", "탈퇴한 사용자", "moderator", "운영자", "Stallwatch"])
@@ -17,7 +15,7 @@ _GENERATED_PREFIXES = ["Novice", "Merchant", "Acolyte", "Archer", "Mage", "Knigh
 
 
 def validate_nickname(nickname: str) -> str:
-    if not _ALLOWED_CHARACTERS.fullmatch(nickname) or _HANGUL_FILLERS.search(nickname):
+    if not _ALLOWED_CHARACTERS.fullmatch(nickname):
         raise ValueError("must hold only letters, digits, spaces and the characters _ . ' -")
     return nickname
 

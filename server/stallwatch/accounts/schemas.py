@@ -3,7 +3,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, field_validator
+from pydantic import AfterValidator, BeforeValidator, Field, field_validator
 
 from stallwatch.accounts.emails import MAX_EMAIL_LENGTH, normalize_email
 from stallwatch.accounts.models import Locale, Platform, User
@@ -13,11 +13,13 @@ from stallwatch.accounts.nicknames import (
     validate_nickname,
 )
 from stallwatch.schemas import ApiModel, InputText
+from stallwatch.user_text import clean_line
 
 Email = Annotated[InputText, Field(max_length=MAX_EMAIL_LENGTH), AfterValidator(normalize_email)]
 Nickname = Annotated[
-    InputText,
+    str,
     Field(min_length=MIN_NICKNAME_LENGTH, max_length=MAX_NICKNAME_LENGTH),
+    BeforeValidator(clean_line),
     AfterValidator(validate_nickname),
 ]
 

@@ -12,6 +12,7 @@ from stallwatch.catalog.models import ItemCategory
 
 ENCHANT_SUBTYPE = "Enchant"
 ENCHANT_ICON = "rune-stone"
+FALLBACK_SKILL_ICON = "magic-swirl"
 FALLBACK_ITEM_TYPE = "Etc"
 FALLBACK_RACE = "Formless"
 
@@ -84,3 +85,20 @@ def select_monster_icon(*, name: str, race: str) -> str:
     rules = read_icon_rules()
     race_icon = rules.monster_races.get(race, rules.monster_races[FALLBACK_RACE])
     return _match_keywords(rules.monster_names, name) or race_icon
+
+
+def list_rule_icons() -> set[str]:
+    """Return every glyph that an imported item, monster or skill can be given."""
+    rules = read_icon_rules()
+    return {
+        ENCHANT_ICON,
+        FALLBACK_SKILL_ICON,
+        *rules.weapon_subtypes.values(),
+        *rules.equip_locations.values(),
+        *rules.item_types.values(),
+        *rules.monster_races.values(),
+        *rules.weapon_names,
+        *rules.armor_names,
+        *rules.other_names,
+        *rules.monster_names,
+    }

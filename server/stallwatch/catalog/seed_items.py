@@ -30,6 +30,7 @@ _SHARED_COLUMNS: dict[str, dict[str, str]] = {
     },
     "consumables": {},
     "materials": {"type": "Etc"},
+    "pet_accessories": {"type": "Petarmor", "weight": "0"},
 }
 _TWO_HANDED_SUBTYPES = {"2hSword", "2hSpear", "2hAxe", "2hStaff", "Bow", "Katar"}
 

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.accounts.authors import is_not_blocked
 from stallwatch.accounts.models import User
+from stallwatch.alerts.notifications import notify_comment
 from stallwatch.community.errors import PostHiddenError
 from stallwatch.community.models import Comment
 from stallwatch.community.schemas import CommentCreate, CommentResponse
@@ -58,6 +59,15 @@ async def create_comment(
     )
     session.add(comment)
     await session.flush()
+    if post.author_id:
+        await notify_comment(
+            session,
+            recipient_id=post.author_id,
+            actor_id=author.id,
+            post_id=post.id,
+            post_title=post.title,
+            comment_body=comment.body,
+        )
     return comment
 
 

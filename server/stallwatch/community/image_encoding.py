@@ -7,13 +7,23 @@ from enum import StrEnum
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 
 from stallwatch.community.errors import ImageCorruptError, ImageFormatError, ImageResolutionError
 
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
 MAX_PIXEL_COUNT = 50_000_000
 WEBP_QUALITY = 85
+
+_TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 class ImageSize(StrEnum):
@@ -47,7 +57,9 @@ def _decode_image(source: BinaryIO) -> Image.Image:
             if original.width * original.height > MAX_PIXEL_COUNT:
                 raise resolution_error
             original.draft(None, (max_edge, max_edge))
-            image = _convert_to_srgb(ImageOps.exif_transpose(original))
+            original.load()
+            transposition = _read_transposition(original)
+            image = _convert_to_srgb(original)
     except Image.DecompressionBombError as error:
         raise resolution_error from error
     except UnidentifiedImageError as error:
@@ -56,7 +68,15 @@ def _decode_image(source: BinaryIO) -> Image.Image:
         raise ImageCorruptError("file is a truncated or corrupt image") from error
     image.thumbnail((max_edge, max_edge))
     image.info.clear()
-    return image
+    return image if transposition is None else image.transpose(transposition)
+
+
+def _read_transposition(image: Image.Image) -> Image.Transpose | None:
+    # `ImageOps.exif_transpose` rewrites all tags, and so fails on any malformed one.
+    try:
+        return _TRANSPOSITION_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+    except (IndexError, SyntaxError, ValueError, struct.error):
+        return None
 
 
 def _convert_to_srgb(image: Image.Image) -> Image.Image:

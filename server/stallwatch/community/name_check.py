@@ -1,6 +1,6 @@
 """Looks a character name up in the scam board."""
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, func
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.accounts.models import User

@@ -61,7 +61,7 @@ async def serialize_posts(
         .where(Comment.post_id.in_([post.id for post in posts]), is_listed(Comment, viewer=viewer))
         .group_by(Comment.post_id)
     )
-    comment_counts = {post_id: comment_count for post_id, comment_count in rows}
+    comment_counts = dict(rows.all())
     responses = [PostResponse.model_validate(post) for post in posts]
     for response in responses:
         response.comment_count = comment_counts.get(response.id, 0)

@@ -6,10 +6,10 @@ from pydantic import BeforeValidator, ConfigDict, Field
 
 from stallwatch.accounts.authors import Author
 from stallwatch.community.models import Board, ContentState
-from stallwatch.community.user_text import clean_line, clean_paragraphs
 from stallwatch.game_server import GameServer
 from stallwatch.pagination import PageParameters
 from stallwatch.schemas import ApiModel
+from stallwatch.user_text import clean_line, clean_paragraphs
 
 MAX_IMAGES_PER_POST = 5
 

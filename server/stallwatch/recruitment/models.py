@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from stallwatch.accounts.models import User
@@ -43,20 +43,14 @@ class Recruit(Base):
     __tablename__ = "recruits"
     __table_args__ = (
         CheckConstraint("filled BETWEEN 0 AND slots", name="filled_within_slots"),
-        Index(
-            "ix_recruits_unclosed",
-            "server",
-            "created_at",
-            "id",
-            postgresql_where=text("closed_at IS NULL"),
-        ),
+        UniqueConstraint("author_id", "idempotency_key"),
+        Index(None, "created_at", "id"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     # NULL once the owner's account is deleted.
-    author_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="SET NULL"), index=True
-    )
+    author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    idempotency_key: Mapped[UUID | None]
     server: Mapped[GameServer]
     kind: Mapped[RecruitKind]
     purpose: Mapped[RecruitPurpose]
@@ -77,7 +71,8 @@ class Recruit(Base):
 
     @property
     def state(self) -> RecruitState:
-        if self.closed_at is not None or self.closes_at <= get_current_time():
+        """Derived on each read, so a recruit closes on time without a job."""
+        if self.closed_at or self.author_id is None or self.closes_at <= get_current_time():
             return RecruitState.CLOSED
         return RecruitState.FULL if self.filled == self.slots else RecruitState.OPEN
 

@@ -1,0 +1,1 @@
+"""Reads the classic (pre-renewal) database of an rAthena checkout."""
