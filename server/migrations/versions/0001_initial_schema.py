@@ -10,6 +10,53 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "catalog_state",
+        sa.Column(
+            "source",
+            sa.Enum("seed", "rathena", name="catalogsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("source", name=op.f("pk_catalog_state")),
+    )
+    op.create_table(
+        "crawl_attempts",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "vendor_list", "shop", "keyword", name="targetkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("server", "kind", "key", name=op.f("pk_crawl_attempts")),
+    )
+    op.create_table(
+        "crawl_hosts",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("last_request_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("last_failure", sa.Text(), nullable=True),
+        sa.Column("paused_until", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_crawl_hosts")),
+    )
+    op.create_table(
+        "crawl_item_names",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("item_id", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("server", "item_id", name=op.f("pk_crawl_item_names")),
+    )
+    op.create_table(
         "daily_prices",
         sa.Column(
             "server",
@@ -63,6 +110,7 @@ def upgrade() -> None:
         "items",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("normalized_name", sa.Text(), nullable=False),
         sa.Column("type", sa.Text(), nullable=False),
         sa.Column("subtype", sa.Text(), nullable=True),
         sa.Column(
@@ -92,6 +140,23 @@ def upgrade() -> None:
         sa.Column("required_level", sa.Integer(), nullable=True),
         sa.Column("is_tradable", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
+    )
+    op.create_table(
+        "jobs",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("tier", sa.Integer(), nullable=False),
+        sa.Column("parent_id", sa.Text(), nullable=True),
+        sa.Column("max_job_level", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["parent_id"],
+            ["jobs.id"],
+            name=op.f("fk_jobs_parent_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
     )
     op.create_table(
         "listings",
@@ -200,6 +265,24 @@ def upgrade() -> None:
         "megaphones",
         ["server", "seen_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "monsters",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("normalized_name", sa.Text(), nullable=False),
+        sa.Column("alias", sa.Text(), nullable=True),
+        sa.Column("normalized_alias", sa.Text(), nullable=False),
+        sa.Column("icon", sa.Text(), nullable=False),
+        sa.Column("level", sa.Integer(), nullable=False),
+        sa.Column("hp", sa.Integer(), nullable=False),
+        sa.Column("element", sa.Text(), nullable=False),
+        sa.Column("element_level", sa.Integer(), nullable=False),
+        sa.Column("race", sa.Text(), nullable=False),
+        sa.Column("size", sa.Text(), nullable=False),
+        sa.Column("is_mvp", sa.Boolean(), nullable=False),
+        sa.Column("maps", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_monsters")),
     )
     op.create_table(
         "price_baselines",
@@ -399,6 +482,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_sign_in_codes")),
     )
     op.create_table(
+        "skills",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("icon", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_skills")),
+    )
+    op.create_table(
         "source_statuses",
         sa.Column(
             "server",
@@ -508,6 +599,115 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "crawl_detail_tasks",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("listing_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("map_id", sa.Integer(), nullable=False),
+        sa.Column("is_alert_match", sa.Boolean(), nullable=False),
+        sa.Column("is_pending", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["server", "listing_id"],
+            ["listings.server", "listings.id"],
+            name=op.f("fk_crawl_detail_tasks_server_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("server", "listing_id", name=op.f("pk_crawl_detail_tasks")),
+    )
+    op.create_index(
+        op.f("ix_crawl_detail_tasks_server"),
+        "crawl_detail_tasks",
+        ["server"],
+        unique=False,
+        postgresql_where=sa.text("is_pending"),
+    )
+    op.create_table(
+        "drops",
+        sa.Column("monster_id", sa.Integer(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("item_id", sa.Integer(), nullable=False),
+        sa.Column("rate", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("is_mvp_reward", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("rate > 0 AND rate <= 100", name=op.f("ck_drops_rate_is_percentage")),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_drops_item_id")),
+        sa.ForeignKeyConstraint(["monster_id"], ["monsters.id"], name=op.f("fk_drops_monster_id")),
+        sa.PrimaryKeyConstraint("monster_id", "position", name=op.f("pk_drops")),
+    )
+    op.create_index(op.f("ix_drops_item_id"), "drops", ["item_id"], unique=False)
+    op.create_table(
+        "job_skills",
+        sa.Column("job_id", sa.Text(), nullable=False),
+        sa.Column("skill_id", sa.Integer(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("tier", sa.Integer(), nullable=False),
+        sa.Column("max_level", sa.Integer(), nullable=False),
+        sa.Column("is_quest", sa.Boolean(), nullable=False),
+        sa.Column("prerequisites", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_job_skills_job_id")),
+        sa.ForeignKeyConstraint(["skill_id"], ["skills.id"], name=op.f("fk_job_skills_skill_id")),
+        sa.PrimaryKeyConstraint("job_id", "skill_id", name=op.f("pk_job_skills")),
+    )
+    op.create_table(
+        "moderation_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "auto_hide",
+                "hide",
+                "restore",
+                "dismiss",
+                "ban",
+                "lift_ban",
+                name="actiontype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "target_type",
+            sa.Enum("post", "comment", "recruit", name="targettype", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("banned_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_actions_moderator_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_actions_subject_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_actions")),
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_created_at_id"),
+        "moderation_actions",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_moderator_id"),
+        "moderation_actions",
+        ["moderator_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_subject_id"), "moderation_actions", ["subject_id"], unique=False
+    )
+    op.create_table(
         "posts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -570,6 +770,7 @@ def upgrade() -> None:
         "recruits",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=True),
         sa.Column(
             "server",
             sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
@@ -612,14 +813,12 @@ def upgrade() -> None:
             ["author_id"], ["users.id"], name=op.f("fk_recruits_author_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_recruits")),
+        sa.UniqueConstraint(
+            "author_id", "idempotency_key", name=op.f("uq_recruits_author_id_idempotency_key")
+        ),
     )
-    op.create_index(op.f("ix_recruits_author_id"), "recruits", ["author_id"], unique=False)
     op.create_index(
-        "ix_recruits_unclosed",
-        "recruits",
-        ["server", "created_at", "id"],
-        unique=False,
-        postgresql_where=sa.text("closed_at IS NULL"),
+        op.f("ix_recruits_created_at_id"), "recruits", ["created_at", "id"], unique=False
     )
     op.create_table(
         "saves",
@@ -879,3 +1078,103 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("pending_count > 0"),
     )
+    op.create_table(
+        "report_cases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum("post", "comment", "recruit", name="targettype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "post_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN target_type = 'post' THEN target_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "comment_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN target_type = 'comment' THEN target_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "recruit_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN target_type = 'recruit' THEN target_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("open", "resolved", name="reportstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["comment_id"],
+            ["comments.id"],
+            name=op.f("fk_report_cases_comment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_report_cases_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["recruit_id"],
+            ["recruits.id"],
+            name=op.f("fk_report_cases_recruit_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_cases")),
+    )
+    op.create_index(
+        op.f("ix_report_cases_comment_id"), "report_cases", ["comment_id"], unique=False
+    )
+    op.create_index(op.f("ix_report_cases_post_id"), "report_cases", ["post_id"], unique=False)
+    op.create_index(
+        op.f("ix_report_cases_recruit_id"), "report_cases", ["recruit_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_report_cases_status_created_at_id"),
+        "report_cases",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_report_cases_target_id"),
+        "report_cases",
+        ["target_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "abuse",
+                "scam",
+                "inappropriate",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["report_cases.id"], name=op.f("fk_reports_case_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint("case_id", "reporter_id", name=op.f("uq_reports_case_id_reporter_id")),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
