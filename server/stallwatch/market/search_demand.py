@@ -19,7 +19,7 @@ MIN_KEYWORD_LENGTH = 2
 MAX_KEYWORD_LENGTH = 50
 MAX_PENDING_PER_SERVER = 50
 MAX_PENDING_PER_CLIENT = 5
-# A keyword's listings are stale this long after its crawl, and a request lapses after as long.
+# A request that the crawler has not served lapses after this long.
 DEMAND_LIFETIME = timedelta(minutes=10)
 
 
@@ -51,7 +51,8 @@ async def request_crawl(
     demand = await session.get(SearchDemand, (server, normalized_keyword))
     if demand and demand.requested_at and demand.requested_at > now - DEMAND_LIFETIME:
         return True
-    if demand and demand.crawled_at and demand.crawled_at > now - DEMAND_LIFETIME:
+    freshness = timedelta(seconds=settings.crawl_poll_interval_seconds)
+    if demand and demand.crawled_at and demand.crawled_at > now - freshness:
         return False
 
     secret = settings.secret_key.get_secret_value().encode()
