@@ -11,9 +11,9 @@ from pathlib import Path
 from typing import Any
 
 from stallwatch.catalog.classification import list_rule_icons
-from stallwatch.catalog.models import ItemCategory
 from stallwatch.catalog.records import Catalog, ItemRecord, JobRecord, MonsterRecord
 from stallwatch.catalog.schemas import CatalogDrop, CatalogItem, CatalogMonster
+from stallwatch.catalog.seed_items import read_costume_item_ids
 from stallwatch.normalization import normalize_text
 
 APP_ASSET_DIRECTORY = Path(__file__).parents[3] / "assets" / "data"
@@ -98,7 +98,7 @@ def build_assets(catalog: Catalog) -> dict[str, object]:
         "icons.json": sorted(list_rule_icons() | {skill.icon for skill in catalog.skills}),
         "items.json.gz": [_build_item_summary(item) for item in items],
         "costumes.json.gz": [
-            _build_item_summary(item) for item in items if item.category == ItemCategory.COSTUME
+            _build_item_summary(item) for item in items if item.id in read_costume_item_ids()
         ],
         "monsters.json.gz": [_build_monster(monster) for monster in monsters],
         "drops.json.gz": [CatalogDrop.model_validate(drop).model_dump() for drop in drops],

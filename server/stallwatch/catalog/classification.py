@@ -76,6 +76,8 @@ def select_item_icon(
     elif item_type == "Armor":
         location = equip_locations[0].removeprefix("Costume_") if equip_locations else ""
         icon = _match_keywords(rules.armor_names, name) or rules.equip_locations.get(location)
+    elif item_type in ("Petegg", "Petarmor"):
+        icon = None
     else:
         icon = _match_keywords(rules.other_names, name)
     return icon or rules.item_types.get(item_type, rules.item_types[FALLBACK_ITEM_TYPE])

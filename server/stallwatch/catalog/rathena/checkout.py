@@ -1,5 +1,6 @@
 """Reads and validates the files of a checkout. Every error names its file."""
 
+import gc
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from pathlib import Path
@@ -84,6 +85,8 @@ class Checkout:
                 )
 
     def _parse_yaml(self, relative_path: str) -> Any:  # noqa: ANN401
+        # Parsing allocates millions of nodes, and collections meanwhile would double its time.
+        gc.disable()
         # The base loader builds only strings, lists and maps, so an item named "No" or "007" keeps
         # its name. Of a repeated key, the last value stays.
         try:
@@ -91,3 +94,5 @@ class Checkout:
         except yaml.YAMLError as error:
             cause = " ".join(str(error).replace('in "<byte string>", ', "at ").split())
             raise CatalogFileError(self.root / relative_path, f"invalid YAML: {cause}") from error
+        finally:
+            gc.enable()
