@@ -1,9 +1,14 @@
 from collections.abc import Awaitable, Callable
 
+from dev.seed.accounts import seed_accounts
+from dev.seed.recruitment import seed_recruitment
 from stallwatch.database import open_database
 from stallwatch.settings import Settings
 
-SEEDS: list[Callable[..., Awaitable[None]]] = []
+SEEDS: list[Callable[..., Awaitable[None]]] = [
+    seed_accounts,
+    seed_recruitment,
+]
 
 
 async def seed_database(settings: Settings) -> None:
