@@ -1,9 +1,12 @@
+import { useAccountLocaleSync } from '@/hooks/useAccount';
 import { useConnectionMonitor } from '@/hooks/useConnectionMonitor';
 import { useSaveLifecycle } from '@/hooks/useSaves';
 import { useSignalSocket } from '@/hooks/useSignals';
 
 /** Work that runs for as long as the app is open, whichever screen shows. */
 export function AppEffects() {
+  useAccountLocaleSync();
+
   useConnectionMonitor();
   useSaveLifecycle();
 

@@ -3,6 +3,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
+import { hasErrorCode } from '@/lib/api/errors';
 import { createEmitter } from '@/lib/emitter';
 import type { TokenStore } from '@/lib/services/tokenStore';
 
@@ -19,6 +20,8 @@ export const useSessionStore = create<{ session: Session | null }>(() => ({ sess
 
 /** Stores that hold an account's data subscribe here to clear it. */
 export const sessionEndEmitter = createEmitter<{ userId: string; reason: SessionEndReason }>();
+
+let isRevoking = false;
 
 export function useUserId(): string | null {
   return useSessionStore((state) => state.session?.userId ?? null);
@@ -45,8 +48,31 @@ export async function startSession(tokenStore: TokenStore, session: Session): Pr
 
 export async function endSession(tokenStore: TokenStore, reason: SessionEndReason): Promise<void> {
   const { session } = useSessionStore.getState();
-  if (!session) return;
+  if (!session || (reason === 'expired' && isRevoking)) return;
   useSessionStore.setState({ session: null });
   sessionEndEmitter.emit({ userId: session.userId, reason });
   await Promise.all([tokenStore.deleteToken(), AsyncStorage.removeItem(USER_ID_KEY)]);
+}
+
+/**
+ * Ends the session after `sendRequest` revoked it on the server. The socket can report that
+ * revocation before the reply arrives, and this must not count as an expiry.
+ */
+export async function revokeSession(
+  tokenStore: TokenStore,
+  reason: Exclude<SessionEndReason, 'expired'>,
+  sendRequest: () => Promise<unknown>,
+): Promise<void> {
+  isRevoking = true;
+  try {
+    await sendRequest().finally(() => (isRevoking = false));
+  } catch (error) {
+    if (!hasErrorCode(error, 'unauthorized')) throw error;
+    // A dead token completes a sign-out, but it deleted nothing: the user must sign in first.
+    if (reason === 'deleted') {
+      await endSession(tokenStore, 'expired');
+      throw error;
+    }
+  }
+  await endSession(tokenStore, reason);
 }

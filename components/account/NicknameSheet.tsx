@@ -1,0 +1,25 @@
+import { NicknameField } from '@/components/account/NicknameField';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { useNicknameForm } from '@/hooks/useNicknameForm';
+import { t } from '@/lib/i18n';
+
+export function NicknameSheet({ nickname, onClose }: { nickname: string; onClose: () => void }) {
+  const form = useNicknameForm(nickname, onClose);
+  return (
+    <Sheet
+      title={t('account.nickname.change')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('common.save')}
+          onPress={form.saveNickname}
+          isLoading={form.isSaving}
+          className="flex-1"
+        />
+      }
+    >
+      <NicknameField form={form} />
+    </Sheet>
+  );
+}

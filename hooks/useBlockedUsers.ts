@@ -1,0 +1,36 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+
+import { useAccountScope } from '@/hooks/useAccountScope';
+import { useApi } from '@/hooks/useServices';
+import { unwrapResponse, type Schemas } from '@/lib/api/client';
+import { CURSOR_PAGING, type Page } from '@/lib/api/paging';
+
+export function useBlockedUsers(): UseInfiniteQueryResult<InfiniteData<Page<Schemas['Author']>>> {
+  const api = useApi();
+  const { accountKey, isSignedIn } = useAccountScope();
+  return useInfiniteQuery({
+    ...CURSOR_PAGING,
+    queryKey: [...accountKey, 'blocks'],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      unwrapResponse(api.GET('/blocks', { params: { query: { cursor } }, signal })),
+    enabled: isSignedIn,
+  });
+}
+
+export function useUnblockUser(): UseMutationResult<unknown, Error, string> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { accountKey } = useAccountScope();
+  return useMutation({
+    mutationFn: (id) => unwrapResponse(api.DELETE('/blocks/{id}', { params: { path: { id } } })),
+    // The user's content returns to every list.
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: accountKey }),
+  });
+}
