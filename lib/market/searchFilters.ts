@@ -1,0 +1,50 @@
+import type { Schemas } from '@/lib/api/client';
+import { t } from '@/lib/i18n';
+import { formatPrice } from '@/lib/numberFormat';
+
+export const MAX_REFINE = 20;
+export const MAX_SEARCH_LENGTH = 100;
+
+export type ItemCategory = Schemas['ItemCategory'];
+export type ListingSort = Schemas['ListingSort'];
+
+export interface SearchFilters {
+  card?: string;
+  enchant?: string;
+  minRefine?: number;
+  maxRefine?: number;
+  minPrice?: number;
+  maxPrice?: number;
+}
+
+export interface ActiveFilter {
+  label: string;
+  /** The filters that remain when this one is removed. */
+  remainingFilters: SearchFilters;
+}
+
+export function listActiveFilters(filters: SearchFilters): ActiveFilter[] {
+  const { card, enchant, minRefine = 0, maxRefine = MAX_REFINE, minPrice, maxPrice } = filters;
+  const activeFilters: ActiveFilter[] = [];
+
+  function addFilter(label: string, removal: SearchFilters): void {
+    activeFilters.push({ label, remainingFilters: { ...filters, ...removal } });
+  }
+
+  if (card) addFilter(t('market.filters.cardChip', { name: card }), { card: undefined });
+  if (enchant)
+    addFilter(t('market.filters.enchantChip', { name: enchant }), { enchant: undefined });
+  if (minRefine > 0 || maxRefine < MAX_REFINE) {
+    const label = t('market.filters.refineChip', { min: minRefine, max: maxRefine });
+    addFilter(label, { minRefine: undefined, maxRefine: undefined });
+  }
+  if (minPrice) {
+    const label = t('market.filters.minPriceChip', { price: formatPrice(minPrice) });
+    addFilter(label, { minPrice: undefined });
+  }
+  if (maxPrice) {
+    const label = t('market.filters.maxPriceChip', { price: formatPrice(maxPrice) });
+    addFilter(label, { maxPrice: undefined });
+  }
+  return activeFilters;
+}
