@@ -9,7 +9,12 @@ from typing import Any
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.fakes.stall_site.generator import REFINE_WEIGHTS
-from dev.fakes.stall_site.items import POPULAR_ITEM_WEIGHTS, get_listing_weight, list_traded_items
+from dev.fakes.stall_site.items import (
+    POPULAR_ITEM_WEIGHTS,
+    get_listing_weight,
+    is_refinable,
+    list_traded_items,
+)
 from dev.fakes.stall_site.prices import get_base_price, round_price
 from stallwatch.catalog.records import ItemRecord
 from stallwatch.game_server import GameServer
@@ -42,7 +47,7 @@ async def seed_price_history(session: AsyncSession, *, settings: Settings) -> No
 def _list_variants(item: ItemRecord) -> list[Variant]:
     """Popular equipment has every refine, and well-known equipment the main ones."""
     is_equipment = item.type in ("Weapon", "Armor")
-    if not is_equipment or get_listing_weight(item) == 1:
+    if not is_equipment or not is_refinable(item) or get_listing_weight(item) == 1:
         return [Variant(item.id, 0, has_cards=False)]
     is_popular = item.id in POPULAR_ITEM_WEIGHTS
     refines = tuple(REFINE_WEIGHTS) if is_popular else MAIN_REFINES

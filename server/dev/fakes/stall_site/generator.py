@@ -8,6 +8,7 @@ from dev.fakes.stall_site import vocabulary
 from dev.fakes.stall_site.items import (
     get_listed_name,
     get_listing_weight,
+    is_refinable,
     list_cards,
     list_enchants,
     list_traded_items,
@@ -109,7 +110,7 @@ class StallGenerator:
         return replace(listing, price=self._vary_price(listing.price))
 
     def _add_refine(self, listing: StallListing, item: ItemRecord) -> StallListing:
-        if {"Both_Accessory", "Head_Mid", "Head_Low"}.issuperset(item.equip_locations):
+        if not is_refinable(item):
             return listing
         refine = self._random.choices(list(REFINE_WEIGHTS), list(REFINE_WEIGHTS.values()))[0]
         return replace(listing, refine=refine, price=get_base_price(item.id, self._server, refine))

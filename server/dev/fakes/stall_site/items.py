@@ -64,3 +64,7 @@ def get_listing_weight(item: ItemRecord) -> int:
 
 def get_listed_name(item: ItemRecord, server: GameServer) -> str:
     return KOREAN_ITEM_NAMES.get(item.id, item.name) if server is GameServer.ROZ else item.name
+
+
+def is_refinable(item: ItemRecord) -> bool:
+    return not {"Both_Accessory", "Head_Mid", "Head_Low"}.issuperset(item.equip_locations)
