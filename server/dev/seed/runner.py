@@ -1,6 +1,8 @@
 from collections.abc import Awaitable, Callable
 
 from dev.seed.accounts import seed_accounts
+from dev.seed.megaphones import seed_megaphones
+from dev.seed.price_history import seed_price_history
 from dev.seed.recruitment import seed_recruitment
 from stallwatch.database import open_database
 from stallwatch.settings import Settings
@@ -8,6 +10,8 @@ from stallwatch.settings import Settings
 SEEDS: list[Callable[..., Awaitable[None]]] = [
     seed_accounts,
     seed_recruitment,
+    seed_price_history,
+    seed_megaphones,
 ]
 
 
