@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '@/app/App';
+import { bundledAssetReader } from '@/lib/services/assetReader';
 import { unavailablePushGateway } from '@/lib/services/pushGateway';
 import type { Services } from '@/lib/services/services';
 import { systemShareSheet } from '@/lib/services/shareSheet';
@@ -10,6 +11,7 @@ import { secureTokenStore } from '@/lib/services/tokenStore';
 const services: Services = {
   // app.config.js stops the build unless this is an HTTPS URL.
   apiUrl: process.env.EXPO_PUBLIC_API_URL as string,
+  assetReader: bundledAssetReader,
   tokenStore: secureTokenStore,
   shareSheet: systemShareSheet,
   // A platform build replaces these two: see docs/platform-build.md.

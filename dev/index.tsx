@@ -7,6 +7,7 @@ import { App } from '@/app/App';
 import { AdPlaceholder } from '@/dev/fakes/AdPlaceholder';
 import { browserServices } from '@/dev/fakes/browserServices';
 import { API_URL } from '@/dev/serviceUrls';
+import { bundledAssetReader } from '@/lib/services/assetReader';
 import { unavailablePushGateway } from '@/lib/services/pushGateway';
 import type { Services } from '@/lib/services/services';
 import { systemShareSheet } from '@/lib/services/shareSheet';
@@ -14,6 +15,7 @@ import { secureTokenStore } from '@/lib/services/tokenStore';
 
 const services: Services = {
   apiUrl: API_URL,
+  assetReader: bundledAssetReader,
   tokenStore: secureTokenStore,
   shareSheet: systemShareSheet,
   pushGateway: unavailablePushGateway,

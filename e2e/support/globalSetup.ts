@@ -46,7 +46,13 @@ export default async function startEnvironment(): Promise<() => Promise<void>> {
     process.env.E2E_REUSE_BUILD ? undefined : buildPreview(),
   ]);
   if (!stack) throw new Error(`The server did not start; see ${SERVER_LOG}`);
-  const previewServer = createServer(sirv(BUILD_DIRECTORY, { single: true }));
+  const previewServer = createServer(
+    sirv(BUILD_DIRECTORY, {
+      single: true,
+      // sirv would label the catalog's .gz assets as encoded, and the browser would unpack them.
+      setHeaders: (response) => response.setHeader('Content-Encoding', 'identity'),
+    }),
+  );
   previewServer.listen(ports.expo, '127.0.0.1');
 
   return async () => {

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { AssetReader } from '@/lib/services/assetReader';
 import type { PushGateway } from '@/lib/services/pushGateway';
 import type { ShareSheet } from '@/lib/services/shareSheet';
 import type { TokenStore } from '@/lib/services/tokenStore';
@@ -9,6 +10,7 @@ export type AdSlot = ComponentType<{ placement: 'list' | 'detail' }>;
 /** The adapters that an entry point hands to `<App>`. */
 export interface Services {
   apiUrl: string;
+  assetReader: AssetReader;
   tokenStore: TokenStore;
   pushGateway: PushGateway;
   shareSheet: ShareSheet;

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
@@ -20,6 +22,8 @@ const Stack = createNativeStackNavigator();
 export function createServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: FAKE_API_URL,
+    // Jest makes an imported asset evaluate to its path.
+    assetReader: { readBytes: async (assetModule) => readFileSync(assetModule) },
     tokenStore: { getToken: async () => null, setToken: jest.fn(), deleteToken: jest.fn() },
     pushGateway: unavailablePushGateway,
     shareSheet: { shareText: jest.fn(async () => {}) },

@@ -1,0 +1,51 @@
+import { catalog } from '@/constants/locales/en/catalog';
+import { getItemKind, type ClassifiableItem } from '@/lib/catalog/itemKinds';
+import type { Monster } from '@/lib/catalog/types';
+import { t } from '@/lib/i18n';
+import { formatNumber } from '@/lib/numberFormat';
+
+const HEAD_LOCATIONS = ['Head_Top', 'Head_Mid', 'Head_Low'] as const;
+// Above this rate, "1 in 2" says less than the percentage does.
+const MAX_RATE_WITH_ODDS = 10;
+
+/** Names repeat, so a slotted item is written as players write it: "Knife [3]". */
+export function formatItemName({ name, slots }: { name: string; slots: number }): string {
+  return slots > 0 ? `${name} [${slots}]` : name;
+}
+
+export function formatItemKind(item: ClassifiableItem): string {
+  const kind = getItemKind(item);
+  const label = t(`catalog.kinds.${kind}`);
+  if (kind !== 'Headgear') return label;
+  const locations = HEAD_LOCATIONS.filter((location) => item.equipLocations.includes(location));
+  return `${label} · ${locations.map((name) => t(`catalog.headLocations.${name}`)).join(', ')}`;
+}
+
+export function formatElement({ element, elementLevel }: Monster): string {
+  return `${t(`catalog.elements.${element}`)} ${elementLevel}`;
+}
+
+export function formatMonsterTraits(monster: Monster): string {
+  const race = t(`catalog.races.${monster.race}`);
+  return [formatElement(monster), race, t(`catalog.sizes.${monster.size}`)].join(' · ');
+}
+
+/** `rate` is a percentage with at most two decimals, all of which are shown. */
+export function formatDropRate(rate: number): string {
+  return `${formatNumber(rate)}%`;
+}
+
+export function formatDropOdds(rate: number): string | null {
+  if (rate > MAX_RATE_WITH_ODDS) return null;
+  return t('catalog.drops.odds', { count: formatNumber(Math.round(100 / rate)) });
+}
+
+function isNamedArea(areaCode: string): areaCode is keyof typeof catalog.areas {
+  return Object.hasOwn(catalog.areas, areaCode);
+}
+
+/** Returns the name of the area that a map such as "prt_fild08" lies in, if the app knows it. */
+export function findAreaName(mapCode: string): string | null {
+  const areaCode = mapCode.replace(/_?\d+$/, '');
+  return isNamedArea(areaCode) ? t(`catalog.areas.${areaCode}`) : null;
+}
