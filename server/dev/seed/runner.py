@@ -1,6 +1,7 @@
 from collections.abc import Awaitable, Callable
 
 from dev.seed.accounts import seed_accounts
+from dev.seed.community import seed_community
 from dev.seed.megaphones import seed_megaphones
 from dev.seed.price_history import seed_price_history
 from dev.seed.recruitment import seed_recruitment
@@ -12,6 +13,7 @@ SEEDS: list[Callable[..., Awaitable[None]]] = [
     seed_recruitment,
     seed_price_history,
     seed_megaphones,
+    seed_community,
 ]
 
 
