@@ -6,6 +6,7 @@ import { bundledAssetReader } from '@/lib/services/assetReader';
 import { unavailablePushGateway } from '@/lib/services/pushGateway';
 import type { Services } from '@/lib/services/services';
 import { systemShareSheet } from '@/lib/services/shareSheet';
+import { nativeFileUploader } from '@/lib/services/fileUploader';
 import { secureTokenStore } from '@/lib/services/tokenStore';
 
 const services: Services = {
@@ -14,6 +15,7 @@ const services: Services = {
   assetReader: bundledAssetReader,
   tokenStore: secureTokenStore,
   shareSheet: systemShareSheet,
+  fileUploader: nativeFileUploader,
   // A platform build replaces these two: see docs/platform-build.md.
   pushGateway: unavailablePushGateway,
   AdSlot: () => null,

@@ -1,5 +1,6 @@
 import { useAccountLocaleSync } from '@/hooks/useAccount';
 import { useConnectionMonitor } from '@/hooks/useConnectionMonitor';
+import { useImageCacheCleanup } from '@/hooks/usePostImages';
 import { useSaveLifecycle } from '@/hooks/useSaves';
 import { useSignalSocket } from '@/hooks/useSignals';
 
@@ -9,6 +10,7 @@ export function AppEffects() {
 
   useConnectionMonitor();
   useSaveLifecycle();
+  useImageCacheCleanup();
 
   useSignalSocket();
 

@@ -11,6 +11,7 @@ import { bundledAssetReader } from '@/lib/services/assetReader';
 import { unavailablePushGateway } from '@/lib/services/pushGateway';
 import type { Services } from '@/lib/services/services';
 import { systemShareSheet } from '@/lib/services/shareSheet';
+import { nativeFileUploader } from '@/lib/services/fileUploader';
 import { secureTokenStore } from '@/lib/services/tokenStore';
 
 const services: Services = {
@@ -18,6 +19,7 @@ const services: Services = {
   assetReader: bundledAssetReader,
   tokenStore: secureTokenStore,
   shareSheet: systemShareSheet,
+  fileUploader: nativeFileUploader,
   pushGateway: unavailablePushGateway,
   AdSlot: AdPlaceholder,
   ...(Platform.OS === 'web' && browserServices),

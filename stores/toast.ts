@@ -20,6 +20,21 @@ export function showErrorToast(error: unknown): void {
   showToast({ message: getErrorMessage(error), tone: 'error' });
 }
 
+/** Shows `successMessage` or the error when `action` settles. Resolves to true on success. */
+export async function showOutcomeToast(
+  action: Promise<unknown>,
+  successMessage: string,
+): Promise<boolean> {
+  try {
+    await action;
+    showToast({ message: successMessage });
+    return true;
+  } catch (error) {
+    showErrorToast(error);
+    return false;
+  }
+}
+
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { CommunityScreen } from '@/app/community/CommunityScreen';
 import { MarketScreen } from '@/app/market/MarketScreen';
 import { TabBar } from '@/components/navigation/TabBar';
 
@@ -17,6 +18,7 @@ export function HomeTabs() {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Market" component={MarketScreen} />
+      <Tab.Screen name="Community" component={CommunityScreen} />
     </Tab.Navigator>
   );
 }

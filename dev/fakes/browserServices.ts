@@ -2,6 +2,7 @@
 
 import { Asset } from 'expo-asset';
 
+import { browserFileUploader } from '@/dev/fakes/browserFileUploader';
 import type { Services } from '@/lib/services/services';
 import { showToast } from '@/stores/toast';
 
@@ -19,6 +20,7 @@ export const browserServices = {
     setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
     deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
   },
+  fileUploader: browserFileUploader,
   shareSheet: {
     async shareText(text) {
       await navigator.clipboard.writeText(text);

@@ -11,6 +11,10 @@ export const CURSOR_PAGING = {
   getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor ?? undefined,
 };
 
+export function getItemId(item: { id: string }): string {
+  return item.id;
+}
+
 /** Joins the pages. A row that moved between pages while they loaded appears once. */
 export function flattenPages<Item>(
   data: InfiniteData<Page<Item>> | undefined,

@@ -1,8 +1,5 @@
 /** The user's operations on the device's saves. None of them needs the network. */
 
-import { getRandomBytes } from 'expo-crypto';
-import { v4 as createUuid } from 'uuid';
-
 import {
   compareNewestFirst,
   MAX_SAVES_PER_KIND,
@@ -11,6 +8,7 @@ import {
   type SaveContent,
   type SaveKind,
 } from '@/lib/saves/saveKinds';
+import { createUuid } from '@/lib/uuid';
 import {
   GUEST_OWNER_ID,
   readRecords,
@@ -62,7 +60,7 @@ export function putLocalSave<Kind extends SaveKind>(
     const time = Math.max(Date.now(), previous ? Date.parse(previous.updatedAt) + 1 : 0);
     const save = {
       ...content,
-      id: previous?.id ?? createUuid({ random: getRandomBytes(16) }),
+      id: previous?.id ?? createUuid(),
       updatedAt: new Date(time).toISOString(),
     };
     await writeRecord(scope, save.id, { status: 'pending', save });

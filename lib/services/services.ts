@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { AssetReader } from '@/lib/services/assetReader';
+import type { FileUploader } from '@/lib/services/fileUploader';
 import type { PushGateway } from '@/lib/services/pushGateway';
 import type { ShareSheet } from '@/lib/services/shareSheet';
 import type { TokenStore } from '@/lib/services/tokenStore';
@@ -14,5 +15,6 @@ export interface Services {
   tokenStore: TokenStore;
   pushGateway: PushGateway;
   shareSheet: ShareSheet;
+  fileUploader: FileUploader;
   AdSlot: AdSlot;
 }

@@ -26,6 +26,7 @@ export function createServices(overrides: Partial<Services> = {}): Services {
     assetReader: { readBytes: async (assetModule) => readFileSync(assetModule) },
     tokenStore: { getToken: async () => null, setToken: jest.fn(), deleteToken: jest.fn() },
     pushGateway: unavailablePushGateway,
+    fileUploader: { uploadFile: jest.fn() },
     shareSheet: { shareText: jest.fn(async () => {}) },
     AdSlot: () => <Text>Advertisement</Text>,
     ...overrides,

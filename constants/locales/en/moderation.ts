@@ -1,1 +1,55 @@
-export const moderation = {};
+export const moderation = {
+  title: 'Moderation',
+  views: { reports: 'Reports', bans: 'Bans', log: 'Log' },
+  targets: { post: 'Post', recruit: 'Recruitment' },
+  commentOn: 'Comment on “%{title}”',
+  character: 'Character: %{characterName}',
+  reasons: {
+    spam: 'Spam',
+    abuse: 'Abuse',
+    scam: 'Scam',
+    inappropriate: 'Inappropriate',
+    other: 'Other',
+  },
+  hide: 'Hide',
+  hideForEveryone: 'Hide for everyone',
+  keepHidden: 'Keep hidden',
+  restore: 'Restore',
+  dismiss: 'Dismiss',
+  done: {
+    hidden: 'Hidden for everyone',
+    visible: 'Visible again',
+    dismissed: 'Reports dismissed',
+  },
+  ban: {
+    title: 'Ban %{nickname}',
+    message: 'They can still read, but cannot post, comment, recruit or report.',
+    confirm: 'Ban',
+    done: '%{nickname} is banned until %{time}',
+    until: 'Until %{time}',
+    lift: 'Lift ban',
+    lifted: '%{nickname} can post again',
+  },
+  automatic: 'Automatic',
+  targetDeleted: 'The content has since been deleted.',
+  actions: {
+    auto_hide: 'Five reports hid a post by %{nickname}',
+    hide: 'Hid content by %{nickname}',
+    restore: 'Restored content by %{nickname}',
+    dismiss: 'Dismissed reports on %{nickname}',
+    ban: 'Banned %{nickname} until %{time}',
+    lift_ban: 'Lifted the ban on %{nickname}',
+  },
+  empty: {
+    reports: { title: 'All clear', message: 'New reports appear here.' },
+    bans: {
+      title: 'Nobody is banned',
+      message: 'Ban a player from the options of their post or comment.',
+    },
+    log: { title: 'No actions yet', message: 'Every decision and ban is recorded here.' },
+  },
+  errors: {
+    already_resolved: 'Another moderator has already handled these reports.',
+    cannot_ban_moderator: 'Moderators cannot be banned.',
+  },
+};

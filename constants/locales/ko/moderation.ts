@@ -1,1 +1,45 @@
-export const moderation = {};
+export const moderation = {
+  title: '운영',
+  views: { reports: '신고', bans: '이용 제한', log: '기록' },
+  targets: { post: '게시글', recruit: '모집글' },
+  commentOn: '“%{title}”의 댓글',
+  character: '캐릭터: %{characterName}',
+  reasons: { spam: '도배', abuse: '욕설', scam: '사기', inappropriate: '부적절', other: '기타' },
+  hide: '숨기기',
+  hideForEveryone: '모두에게 숨기기',
+  keepHidden: '숨김 유지',
+  restore: '복구',
+  dismiss: '기각',
+  done: { hidden: '모두에게 숨겼어요', visible: '다시 공개했어요', dismissed: '신고를 기각했어요' },
+  ban: {
+    title: '%{nickname} 님 이용 제한',
+    message: '읽을 수는 있지만 글, 댓글, 모집, 신고는 할 수 없게 돼요.',
+    confirm: '이용 제한',
+    done: '%{nickname} 님을 %{time}까지 제한했어요',
+    until: '%{time}까지',
+    lift: '제한 해제',
+    lifted: '%{nickname} 님의 제한을 해제했어요',
+  },
+  automatic: '자동',
+  targetDeleted: '이후에 삭제된 콘텐츠예요.',
+  actions: {
+    auto_hide: '신고 5건으로 %{nickname} 님의 글 숨김',
+    hide: '%{nickname} 님의 콘텐츠 숨김',
+    restore: '%{nickname} 님의 콘텐츠 복구',
+    dismiss: '%{nickname} 님에 대한 신고 기각',
+    ban: '%{nickname} 님 %{time}까지 이용 제한',
+    lift_ban: '%{nickname} 님 이용 제한 해제',
+  },
+  empty: {
+    reports: { title: '처리할 신고가 없어요', message: '새 신고가 들어오면 여기에 표시돼요.' },
+    bans: {
+      title: '제한된 사용자가 없어요',
+      message: '글이나 댓글의 메뉴에서 작성자의 이용을 제한할 수 있어요.',
+    },
+    log: { title: '아직 기록이 없어요', message: '모든 처리와 이용 제한이 여기에 남아요.' },
+  },
+  errors: {
+    already_resolved: '다른 운영자가 이미 처리한 신고예요.',
+    cannot_ban_moderator: '운영자는 제한할 수 없어요.',
+  },
+};
