@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { CommunityScreen } from '@/app/community/CommunityScreen';
 import { MarketScreen } from '@/app/market/MarketScreen';
+import { ToolsScreen } from '@/app/planner/ToolsScreen';
 import { TabBar } from '@/components/navigation/TabBar';
 
 export type HomeTabParamList = {
@@ -19,6 +20,7 @@ export function HomeTabs() {
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Market" component={MarketScreen} />
       <Tab.Screen name="Community" component={CommunityScreen} />
+      <Tab.Screen name="Tools" component={ToolsScreen} />
     </Tab.Navigator>
   );
 }

@@ -5,9 +5,14 @@ export type OutfitContent = Omit<Schemas['OutfitInput'], 'updatedAt'>;
 
 type ContentByKind = { skillBuild: SkillBuildContent; outfit: OutfitContent };
 
+interface SaveMetadata {
+  id: string;
+  updatedAt: string;
+}
+
 export type SaveKind = keyof ContentByKind;
 export type SaveContent<Kind extends SaveKind> = ContentByKind[Kind];
-export type Save<Kind extends SaveKind> = SaveContent<Kind> & { id: string; updatedAt: string };
+export type Save<Kind extends SaveKind> = SaveContent<Kind> & SaveMetadata;
 export type SkillBuild = Save<'skillBuild'>;
 export type Outfit = Save<'outfit'>;
 
@@ -15,7 +20,7 @@ export const SAVE_KINDS: SaveKind[] = ['skillBuild', 'outfit'];
 export const MAX_SAVES_PER_KIND = 200;
 export const MAX_SAVE_NAME_LENGTH = 40;
 
-export function compareNewestFirst(left: Save<SaveKind>, right: Save<SaveKind>): number {
+export function compareNewestFirst(left: SaveMetadata, right: SaveMetadata): number {
   return Date.parse(right.updatedAt) - Date.parse(left.updatedAt);
 }
 

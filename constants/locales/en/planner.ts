@@ -109,6 +109,5 @@ export const planner = {
     savedOutfits: 'Saved outfits',
     start: 'Start',
     recent: 'Recent saves',
-    outfitSummary: 'Outfit · %{job}',
   },
 };

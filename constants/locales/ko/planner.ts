@@ -109,6 +109,5 @@ export const planner = {
     savedOutfits: '저장한 코디',
     start: '시작하기',
     recent: '최근 저장',
-    outfitSummary: '코디 · %{job}',
   },
 };

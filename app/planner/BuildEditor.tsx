@@ -1,0 +1,147 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/navigation/Screen';
+import { ImportSheet } from '@/components/planner/ImportSheet';
+import { JobSheet } from '@/components/planner/JobSheet';
+import { LevelSheet } from '@/components/planner/LevelSheet';
+import { PointCounters } from '@/components/planner/PointCounters';
+import { SkillTreeView } from '@/components/planner/SkillTreeView';
+import { SaveNameSheet } from '@/components/saves/SaveNameSheet';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { useBuildEditor } from '@/hooks/useBuildEditor';
+import { confirmDiscard, useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useSaveActions } from '@/hooks/useSaves';
+import { useServices } from '@/hooks/useServices';
+import type { SkillTree } from '@/lib/catalog/types';
+import { t } from '@/lib/i18n';
+import { createEmptyBuild, type Build } from '@/lib/planner/build';
+import { formatJobName } from '@/lib/planner/messages';
+import { getPointPools } from '@/lib/planner/pointPools';
+import { createShareCode } from '@/lib/planner/shareCode';
+import { getSaveErrorMessage } from '@/lib/saves/saveErrors';
+import { hasUnsavedChanges, type BuildDraft } from '@/stores/buildEditor';
+import { showErrorToast, showToast } from '@/stores/toast';
+
+interface BuildEditorProps {
+  trees: SkillTree[];
+  initialDraft: BuildDraft;
+}
+
+export function BuildEditor({ trees, initialDraft }: BuildEditorProps) {
+  const editor = useBuildEditor(initialDraft);
+  const { tree, build, save } = editor;
+  const { shareSheet } = useServices();
+  const { putSave } = useSaveActions('skillBuild');
+  const [openSheet, setOpenSheet] = useState<'job' | 'levels' | 'import' | 'name' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const hasChanges = hasUnsavedChanges(editor);
+  useDiscardGuard(hasChanges);
+
+  const job = formatJobName(tree.name);
+  // True until the save is replaced, when part of it broke the current tree's rules.
+  const wasRepaired =
+    save === initialDraft.save && save !== null && hasUnsavedChanges(initialDraft);
+
+  async function startBuild(nextTree: SkillTree, nextBuild: Build): Promise<void> {
+    if (hasChanges && !(await confirmDiscard())) return;
+    editor.openDraft({ tree: nextTree, build: nextBuild, save: null });
+  }
+
+  async function saveBuild(name: string): Promise<void> {
+    const { id } = await putSave({ ...build, name }, save?.id);
+    editor.markSaved({ id, name, build });
+    showToast({ message: t('planner.saved', { name }) });
+  }
+
+  function pressSave(): void {
+    if (!save) return setOpenSheet('name');
+    saveBuild(save.name).catch((error) =>
+      showToast({ message: getSaveErrorMessage(error), tone: 'error' }),
+    );
+  }
+
+  function shareBuild(): void {
+    const message = t('planner.shareMessage', { job, code: createShareCode(build) });
+    shareSheet.shareText(message).catch(showErrorToast);
+  }
+
+  return (
+    <Screen
+      title={save?.name ?? t('planner.title')}
+      actions={<IconButton icon="share-outline" label={t('planner.share')} onPress={shareBuild} />}
+      header={
+        <>
+          <ChipRow>
+            <Chip
+              isSelected
+              icon="chevron-down"
+              label={job}
+              accessibilityLabel={t('planner.jobChip', { job })}
+              onPress={() => setOpenSheet('job')}
+            />
+            <Chip
+              label={t('planner.levels.chip', { base: build.baseLevel, job: build.jobLevel })}
+              onPress={() => setOpenSheet('levels')}
+            />
+            <Chip
+              icon="download-outline"
+              label={t('planner.import.chip')}
+              onPress={() => setOpenSheet('import')}
+            />
+          </ChipRow>
+          <PointCounters pools={getPointPools(tree, build)} />
+          {wasRepaired && <Banner message={t('planner.repaired')} />}
+        </>
+      }
+      footer={
+        <>
+          <View className="justify-center">
+            <IconButton
+              icon="arrow-undo-outline"
+              fill="muted"
+              label={t('common.undo')}
+              disabled={editor.undoStack.length === 0}
+              onPress={editor.undoAction}
+            />
+          </View>
+          <Button
+            variant="outline"
+            label={t('planner.reset')}
+            disabled={build.skills.length === 0}
+            onPress={() => editor.applyAction({ type: 'reset' })}
+            className="grow"
+          />
+          <Button label={t('planner.save')} onPress={pressSave} className="shrink grow-[2]" />
+        </>
+      }
+    >
+      <SkillTreeView editor={editor} />
+      {openSheet === 'job' && (
+        <JobSheet
+          trees={trees}
+          selectedTree={tree}
+          onSelect={(nextTree) => startBuild(nextTree, createEmptyBuild(nextTree))}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'levels' && (
+        <LevelSheet tree={tree} build={build} onAction={editor.applyAction} onClose={closeSheet} />
+      )}
+      {openSheet === 'import' && (
+        <ImportSheet trees={trees} onImport={startBuild} onClose={closeSheet} />
+      )}
+      {openSheet === 'name' && (
+        <SaveNameSheet
+          title={t('planner.save')}
+          initialName={t('planner.defaultName', { job })}
+          onSubmit={saveBuild}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

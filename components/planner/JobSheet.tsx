@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+
+import { JobTile } from '@/components/planner/JobTile';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { SkillTree } from '@/lib/catalog/types';
+import { t } from '@/lib/i18n';
+import { formatJobName } from '@/lib/planner/messages';
+
+interface JobSheetProps {
+  trees: SkillTree[];
+  selectedTree: SkillTree;
+  onSelect: (tree: SkillTree) => void;
+  onClose: () => void;
+}
+
+export function JobSheet({ trees, selectedTree, onSelect, onClose }: JobSheetProps) {
+  const firstClasses = [...new Set(trees.map(({ tiers }) => tiers[0]?.name))];
+
+  function renderJob(tree: SkillTree) {
+    const isSelected = tree.id === selectedTree.id;
+    return (
+      <Touchable
+        key={tree.id}
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={formatJobName(tree.name)}
+        onPress={() => {
+          onClose();
+          if (!isSelected) onSelect(tree);
+        }}
+        className={`w-1/4 items-center gap-1 rounded-card border-[1.5px] py-2 ${isSelected ? 'border-accent bg-selected' : 'border-transparent'}`}
+      >
+        <JobTile tree={tree} />
+        <Text variant="smallLabel" numberOfLines={2} className="text-center">
+          {formatJobName(tree.name)}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Sheet title={t('planner.chooseJob')} onClose={onClose}>
+      <View role="radiogroup">
+        {firstClasses.map((firstClass, index) => (
+          <View
+            key={firstClass}
+            className={`flex-row flex-wrap border-border py-1 ${index > 0 ? 'border-t' : ''}`}
+          >
+            {trees.filter(({ tiers }) => tiers[0]?.name === firstClass).map(renderJob)}
+          </View>
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { t } from '@/lib/i18n';
+import { formatJobName } from '@/lib/planner/messages';
+import type { PointPool } from '@/lib/planner/pointPools';
+
+function PointCounter({ pool, isOnlyPool }: { pool: PointPool; isOnlyPool: boolean }) {
+  const { tierName, usedPoints, totalPoints } = pool;
+  const job = formatJobName(tierName);
+  return (
+    <View
+      accessible
+      role="meter"
+      aria-label={t('planner.counter', { job, used: usedPoints, total: totalPoints })}
+      className="flex-1 justify-end gap-1"
+    >
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-1.5">
+        <Text variant="label" numberOfLines={1}>
+          {isOnlyPool ? t('planner.skillPoints') : job}
+        </Text>
+        <Text variant="label" color="textMuted">
+          <Text variant="title">{usedPoints}</Text> / {totalPoints}
+        </Text>
+      </View>
+      <View className="h-2 overflow-hidden rounded-full bg-surface">
+        <View
+          className="h-2 rounded-full bg-accent"
+          style={{ width: `${(100 * usedPoints) / Math.max(1, totalPoints)}%` }}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function PointCounters({ pools }: { pools: PointPool[] }) {
+  return (
+    <View className="-mt-1 flex-row gap-4 px-0.5 pb-1">
+      {pools.map((pool, tier) => (
+        <PointCounter key={tier} pool={pool} isOnlyPool={pools.length === 1} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { useCallback, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useStore } from 'zustand';
+
+import { playTapHaptic, playWarningHaptic } from '@/lib/haptics';
+import type { BuildAction } from '@/lib/planner/buildActions';
+import { formatRefusal } from '@/lib/planner/messages';
+import {
+  createBuildEditorStore,
+  type BuildDraft,
+  type BuildEditorState,
+} from '@/stores/buildEditor';
+
+/** The editor's state. Its functions keep their identity, so unchanged tiles skip rendering. */
+export function useBuildEditor(initialDraft: BuildDraft): BuildEditorState {
+  const [store] = useState(() => createBuildEditorStore(initialDraft));
+  const state = useStore(store);
+
+  const applyAction = useCallback(
+    (action: BuildAction) => {
+      const refusal = store.getState().applyAction(action);
+      if (refusal) {
+        playWarningHaptic();
+        AccessibilityInfo.announceForAccessibility(formatRefusal(refusal));
+      } else {
+        playTapHaptic();
+      }
+      return refusal;
+    },
+    [store],
+  );
+
+  return { ...state, applyAction };
+}
