@@ -38,7 +38,9 @@ def crawl_server(
     try:
         asyncio.run(_crawl_once(settings, source, task))
     except SourceError as error:
-        typer.echo(f"The crawl of {server} failed. {error}", err=True)
+        typer.echo(
+            f"The crawl of {server} failed; the pages read so far are stored. {error}", err=True
+        )
         raise typer.Exit(1) from error
 
 
@@ -59,16 +61,14 @@ async def _crawl_once(settings: Settings, source: Source, task: KeywordTask | No
         open_database(settings.database_url) as session_factory,
         start_crawl_run(JobContext(settings, session_factory), source, typer.echo) as run,
     ):
-        try:
-            if source.format == "fluxcp":
-                await crawl_all_shops(run)
-            else:
-                await crawl_keywords(run, [task] if task else await _list_all_keywords(run))
-        finally:
-            typer.echo(
-                f"{source.server}: {run.counts.new_count} new, {run.counts.changed_count} changed "
-                f"and {run.counts.unchanged_count} unchanged listings."
-            )
+        if source.format == "fluxcp":
+            await crawl_all_shops(run)
+        else:
+            await crawl_keywords(run, [task] if task else await _list_all_keywords(run))
+    typer.echo(
+        f"{source.server}: {run.counts.new_count} new, {run.counts.changed_count} changed "
+        f"and {run.counts.unchanged_count} unchanged listings."
+    )
 
 
 async def _list_all_keywords(run: CrawlRun) -> list[KeywordTask]:

@@ -6,8 +6,8 @@ from contextlib import asynccontextmanager
 from datetime import timedelta
 from http import HTTPStatus
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.clock import get_current_time
 from stallwatch.crawler.errors import HostPausedError, SourceError
@@ -22,6 +22,14 @@ MAX_DOUBLING_COUNT = 6
 RATE_LIMIT_PAUSE_FACTOR = 15
 MAX_PAUSE_SECONDS = timedelta(days=7).total_seconds()
 
+# The update changes nothing, but locks an existing row and returns it.
+_LOCK_HOST = select(CrawlHost).from_statement(
+    insert(CrawlHost)
+    .values(name=bindparam("host_name"), failure_count=0)
+    .on_conflict_do_update(index_elements=[CrawlHost.name], set_={"name": CrawlHost.name})
+    .returning(CrawlHost)
+)
+
 
 @asynccontextmanager
 async def acquire_host(context: JobContext, host_name: str) -> AsyncIterator[None]:
@@ -32,7 +40,7 @@ async def acquire_host(context: JobContext, host_name: str) -> AsyncIterator[Non
     """
     interval_seconds = context.settings.crawl_request_interval_seconds
     async with context.session_factory() as session:
-        host = await _lock_host(session, host_name)
+        host = (await session.scalars(_LOCK_HOST, {"host_name": host_name})).one()
         now = get_current_time()
         if host.paused_until and host.paused_until > now:
             raise HostPausedError(
@@ -63,14 +71,3 @@ def compute_pause(error: SourceError, failure_count: int, interval_seconds: floa
     if error.status_code == HTTPStatus.TOO_MANY_REQUESTS and not error.retry_after_seconds:
         seconds *= RATE_LIMIT_PAUSE_FACTOR
     return timedelta(seconds=min(max(seconds, error.retry_after_seconds), MAX_PAUSE_SECONDS))
-
-
-async def _lock_host(session: AsyncSession, host_name: str) -> CrawlHost:
-    # The update changes nothing, but locks an existing row and returns it.
-    result = await session.scalars(
-        insert(CrawlHost)
-        .values(name=host_name, failure_count=0)
-        .on_conflict_do_update(index_elements=[CrawlHost.name], set_={"name": host_name})
-        .returning(CrawlHost)
-    )
-    return result.one()

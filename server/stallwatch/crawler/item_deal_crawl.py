@@ -49,7 +49,7 @@ async def _crawl_keyword(run: CrawlRun, task: KeywordTask) -> set[str]:
     async with run.session_factory() as session:
         terms = await list_search_terms(session, server=run.server, keyword=task.keyword)
     listing_ids: set[str] = set()
-    async with run.attempt_target(dequeue):
+    with run.attempt_target(dequeue):
         for term in terms:
             await _crawl_term(run, term, listing_ids, is_alert_match=task.has_alert_rule)
     return listing_ids
@@ -77,12 +77,13 @@ async def _crawl_term(
         }
         listings = convert_valid_rows(list(rows.values()), partial(_convert_row, run.server))
         map_ids = {listing.id: rows[listing.id].map_id for listing in listings}
-        async with run.session_factory.begin() as session:
-            await run.store_page(session, listings)
-            await store_item_names(session, listings)
-            await queue_details(
-                session, server=run.server, map_ids=map_ids, is_alert_match=is_alert_match
-            )
+        await run.store_page(
+            listings,
+            partial(store_item_names, listings=listings),
+            partial(
+                queue_details, server=run.server, map_ids=map_ids, is_alert_match=is_alert_match
+            ),
+        )
         listing_ids.update(map_ids)
         run.report_progress(
             f"{term}, page {page_number}: {len(listings)} listings of {page.total_count} rows"

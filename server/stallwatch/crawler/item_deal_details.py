@@ -65,6 +65,7 @@ async def crawl_pending_details(
     )
     if listing_ids is not None:
         query = query.where(build_any_condition(Listing.id, listing_ids))
+    await run.flush()
     async with run.session_factory() as session:
         rows = (await session.execute(query)).all()
     for listing, map_id in rows:
@@ -84,11 +85,9 @@ async def _crawl_detail(run: CrawlRun, listing: Listing, map_id: int) -> None:
         .where(DetailTask.server == run.server, DetailTask.listing_id == listing.id)
         .values(is_pending=False)
     )
-    async with run.attempt_target(lambda session: session.execute(close_task)):
+    with run.attempt_target(lambda session: session.execute(close_task)):
         detail = await run.client.fetch_page(DETAIL_PATH, parameters, parse_detail_page)
-        listings = convert_valid_rows([detail], partial(_add_detail, listing))
-        async with run.session_factory.begin() as session:
-            await run.store_page(session, listings)
+    await run.store_page(convert_valid_rows([detail], partial(_add_detail, listing)))
     run.report_progress(f"Details of listing {listing.id}")
 
 

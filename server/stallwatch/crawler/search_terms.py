@@ -60,7 +60,7 @@ async def list_search_terms(
     return terms
 
 
-async def store_item_names(session: AsyncSession, listings: Iterable[ListingInput]) -> None:
+async def store_item_names(session: AsyncSession, *, listings: Iterable[ListingInput]) -> None:
     rows = {
         listing.item_id: {
             "server": listing.server,

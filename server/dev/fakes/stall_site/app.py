@@ -1,4 +1,5 @@
 from asyncio import sleep
+from operator import attrgetter
 from typing import Annotated, Literal
 
 from fastapi import APIRouter, Depends, FastAPI, HTTPException, Query
@@ -39,11 +40,15 @@ def _create_page_router(state: SiteState) -> APIRouter:
         action: Literal["index", "viewshop"] = "index",
         page_number: Annotated[int, Query(alias="p", ge=1)] = 1,
         vendor_id: Annotated[int, Query(alias="id")] = 0,
+        id_order: Literal["asc", "desc"] = "asc",
     ) -> str:
         market = state.markets[GameServer.RO]
         if action == "viewshop":
             return render_shop(market.find_stall(vendor_id))
-        return render_vendor_list(market.list_stalls(), page_number)
+        stalls = sorted(
+            market.list_stalls(), key=attrgetter("vendor_id"), reverse=id_order == "desc"
+        )
+        return render_vendor_list(stalls, page_number)
 
     @router.get("/itemDeal/itemDealList.asp")
     async def get_search_page(
