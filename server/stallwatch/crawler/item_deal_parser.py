@@ -40,6 +40,10 @@ _DETAIL_TITLE_CELL = re.compile(
     re.DOTALL | re.IGNORECASE,
 )
 _INLINE_TAG = re.compile(r"</?(?:span|strong|em)\b[^<>]*>")
+# An entity is decoded only with its semicolon, so that a raw "A&copy" stays as typed.
+_RAW_AMPERSAND = re.compile(r"&(?!#?\w+;)")
+# Cannot occur in parsed text: the HTML parser drops or replaces it.
+_ENTRY_SEPARATOR = "\x00"
 
 
 @dataclass(frozen=True)
@@ -117,7 +121,7 @@ def parse_detail_page(html: str) -> ItemDealDetail:
 
 
 def _escape_cell(match: re.Match[str]) -> str:
-    return match[1] + match[2].replace("<", "&lt;")
+    return match[1] + _RAW_AMPERSAND.sub("&amp;", match[2]).replace("<", "&lt;")
 
 
 def _escape_detail_cell(match: re.Match[str]) -> str:
@@ -166,9 +170,10 @@ def _get_last_parenthesized_text(cell: Tag | None) -> str | None:
 
 
 def _get_values(cell: Tag | None) -> list[str]:
-    """Return the entries of a list cell: its `li` elements, or else its lines between tags."""
+    """Return the entries of a list cell: list items, blocks or lines that end in `br`."""
     if cell is None:
         return []
-    texts = [entry.get_text() for entry in cell.find_all("li")] or cell.stripped_strings
-    values = (" ".join(text.split()) for text in texts)
+    for separator in cell.find_all(["li", "br", "p", "div"]):
+        separator.insert_before(_ENTRY_SEPARATOR)
+    values = (" ".join(line.split()) for line in cell.get_text().split(_ENTRY_SEPARATOR))
     return [value for value in values if value not in BLANK_VALUES]
