@@ -18,9 +18,9 @@ from stallwatch.market.bulk_sql import build_any_condition, get_table, upsert_ro
 from stallwatch.market.hashing import hash_to_int64
 from stallwatch.market.ingest_schemas import ListingInput
 from stallwatch.market.item_profiles import fetch_catalog_profiles
-from stallwatch.market.listing_merge import CatalogExcerpt, ListingValues, merge_sighting
+from stallwatch.market.listing_merge import CatalogExcerpt, merge_sighting
 from stallwatch.market.match_queue import queue_listings
-from stallwatch.market.models import DailyPrice, Listing, PricePointTask, Sighting
+from stallwatch.market.models import DailyPrice, Listing, ListingValues, PricePointTask, Sighting
 from stallwatch.market.search_index import index_listings
 from stallwatch.market.source_status import record_source_success
 from stallwatch.market.write_lock import lock_market
@@ -76,7 +76,7 @@ async def _ingest_sightings(
     now = get_current_time()
     today = now.astimezone(time_zone).date()
     catalog = await _fetch_catalog_excerpt(session, sightings)
-    fingerprints = {row.id: _compute_fingerprint(row, catalog, today) for row in sightings}
+    fingerprints = _compute_fingerprints(sightings, catalog, today)
     repeated_ids = await _renew_repeated_sightings(session, server, fingerprints, now)
     counts.unchanged_count += len(repeated_ids)
     other_sightings = [row for row in sightings if row.id not in repeated_ids]
@@ -125,10 +125,15 @@ async def _fetch_catalog_excerpt(
     return CatalogExcerpt(await fetch_catalog_profiles(session, item_ids), card_ids)
 
 
-def _compute_fingerprint(sighting: ListingInput, catalog: CatalogExcerpt, today: date) -> int:
-    """Hash the inputs of a write, so a new day and a changed catalog entry count as news too."""
-    profile = catalog.profiles.get(sighting.item_id)
-    return hash_to_int64(f"{today}{profile}{sighting.model_dump_json()}")
+def _compute_fingerprints(
+    sightings: Sequence[ListingInput], catalog: CatalogExcerpt, today: date
+) -> dict[str, int]:
+    """Hash all inputs of each write: a new day or a changed catalog entry also needs one."""
+    item_ids = {sighting.item_id for sighting in sightings}
+    prefixes = {item_id: f"{today}{catalog.profiles.get(item_id)}" for item_id in item_ids}
+    return {
+        row.id: hash_to_int64(prefixes[row.item_id] + row.model_dump_json()) for row in sightings
+    }
 
 
 async def _renew_repeated_sightings(
@@ -165,7 +170,7 @@ async def _fetch_stored_values(
             Listing.server == server, build_any_condition(Listing.id, listing_ids)
         )
     )
-    return {row["id"]: dict(row) for row in result.mappings()}
+    return {row.id: dict(zip(row._fields, row, strict=True)) for row in result.all()}
 
 
 async def _store_changes(
@@ -177,7 +182,7 @@ async def _store_changes(
     if not changed:
         return
     await upsert_rows(session, Listing, changed)
-    await index_listings(session, server=server, listings=[Listing(**row) for row in changed])
+    await index_listings(session, server=server, listings=changed)
     await queue_listings(session, listings=changed, previous_by_id=stored)
     await publish_signal(session, Channel.MARKET_CHANGED, server)
 

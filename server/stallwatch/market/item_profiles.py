@@ -1,6 +1,7 @@
 """What is known of an item: from the catalog, or inferred from the name on its listings."""
 
 from collections.abc import Collection
+from functools import lru_cache
 from typing import NamedTuple
 
 from sqlalchemy import func, select
@@ -46,6 +47,7 @@ async def fetch_catalog_profiles(
     }
 
 
+@lru_cache(maxsize=20_000)
 def infer_profile(name: str, catalog_profile: ItemProfile | None) -> ItemProfile:
     """Return the profile of an item that is listed as `name`. A costume's name marks it as one."""
     if catalog_profile:

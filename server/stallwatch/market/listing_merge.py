@@ -4,16 +4,12 @@ import re
 from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
 
 from stallwatch.catalog.models import ItemCategory
 from stallwatch.market.ingest_schemas import CardInput, ListingInput
 from stallwatch.market.item_profiles import ItemProfile, format_unknown_name, infer_profile
-from stallwatch.market.models import StoredCard
+from stallwatch.market.models import ListingValues, StoredCard
 from stallwatch.normalization import normalize_text
-
-# The column values of one row of `listings`.
-ListingValues = dict[str, Any]
 
 _EQUIPMENT_CATEGORIES = (ItemCategory.WEAPON, ItemCategory.ARMOR, ItemCategory.COSTUME)
 _DETAIL_COLUMNS = ("has_details", "cards", "enchants", "options", "maker_name")

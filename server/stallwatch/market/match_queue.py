@@ -9,16 +9,22 @@ from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.catalog.models import ItemCategory
 from stallwatch.game_server import GameServer
 from stallwatch.market.baselines import build_baseline_join
-from stallwatch.market.bulk_sql import build_any_condition, get_table
-from stallwatch.market.listing_merge import ListingValues
+from stallwatch.market.bulk_sql import build_any_condition, get_table, insert_rows
 from stallwatch.market.matching import get_normalized_names
-from stallwatch.market.models import Listing, MatchTask, MatchTaskKind, Megaphone, PriceBaseline
+from stallwatch.market.models import (
+    Listing,
+    ListingValues,
+    MatchTask,
+    MatchTaskKind,
+    Megaphone,
+    PriceBaseline,
+)
 from stallwatch.market.pricing import compute_discount_percent
 from stallwatch.signals import Channel, publish_signal
 
@@ -86,7 +92,7 @@ def _extract_matched_values(values: ListingValues) -> ListingValues:
 
 async def _insert_tasks(session: AsyncSession, rows: Sequence[Mapping[str, Any]]) -> None:
     if rows:
-        await session.execute(insert(get_table(MatchTask)), rows)
+        await insert_rows(session, MatchTask, rows)
         await publish_signal(session, Channel.MATCH_QUEUED)
 
 
@@ -141,9 +147,10 @@ async def _fetch_candidates(
 def _build_candidate(
     listing: Listing, reference_price: int | None, previous: ListingCandidate | None
 ) -> ListingCandidate:
+    values = {column: getattr(listing, column) for column in _MATCHED_COLUMNS}
     return ListingCandidate(
         listing=listing,
-        normalized_names=get_normalized_names(listing),
+        normalized_names=get_normalized_names(values),
         discount_percent=compute_discount_percent(
             price=listing.price, has_cards=listing.has_cards, reference_price=reference_price
         ),

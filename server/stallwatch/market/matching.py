@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from typing import NamedTuple
 
 from stallwatch.market.field_types import MAX_REFINE
-from stallwatch.market.models import Listing, NameRole
+from stallwatch.market.models import ListingValues, NameRole
 from stallwatch.normalization import normalize_text
 
 _STAT_NAMES = "str|agi|vit|int|dex|luk|m?atk|m?def|m?hp|m?sp|hit|flee|cri|aspd"
@@ -54,18 +54,18 @@ def _remove_match(match: re.Match[str]) -> str:
     return f"{match.string[: match.start()]} {match.string[match.end() :]}"
 
 
-def iterate_listing_names(listing: Listing) -> Iterator[ListingName]:
+def iterate_listing_names(listing: ListingValues) -> Iterator[ListingName]:
     """Yield every name that a keyword is tested against, the listing's own item name first."""
-    yield ListingName(NameRole.ITEM, listing.item_id, listing.item_name)
-    if listing.catalog_name:
-        yield ListingName(NameRole.ITEM, listing.item_id, listing.catalog_name)
-    for card in listing.cards:
+    yield ListingName(NameRole.ITEM, listing["item_id"], listing["item_name"])
+    if listing["catalog_name"]:
+        yield ListingName(NameRole.ITEM, listing["item_id"], listing["catalog_name"])
+    for card in listing["cards"]:
         yield ListingName(NameRole.CARD, card["item_id"], card["name"])
         if card["catalog_name"]:
             yield ListingName(NameRole.CARD, card["item_id"], card["catalog_name"])
-    for enchant in listing.enchants:
+    for enchant in listing["enchants"]:
         yield ListingName(NameRole.ENCHANT, None, enchant)
 
 
-def get_normalized_names(listing: Listing) -> frozenset[str]:
+def get_normalized_names(listing: ListingValues) -> frozenset[str]:
     return frozenset(normalize_text(name.display_name) for name in iterate_listing_names(listing))

@@ -25,6 +25,8 @@ from stallwatch.game_server import GameServer
 # An id that the source assigned. Byte order is independent of the locale, and fast to compare.
 SourceId = Annotated[str, mapped_column(Text(collation="C"))]
 Int64 = Annotated[int, mapped_column(BigInteger)]
+# The column values of one row of `listings`.
+ListingValues = dict[str, Any]
 
 # Index-only scans need a current visibility map, so busy tables are vacuumed early.
 EAGER_AUTOVACUUM = {
@@ -296,7 +298,7 @@ class MatchTask(Base):
     server: Mapped[GameServer]
     target_id: Mapped[SourceId]
     # The matched columns of a listing before its change. Null for a new listing and a megaphone.
-    previous_values: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    previous_values: Mapped[ListingValues | None] = mapped_column(JSONB(none_as_null=True))
 
 
 class SourceStatus(Base):
