@@ -8,6 +8,7 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.alerts.models import AlertEventKind, AlertReferenceType
+from stallwatch.catalog.models import ItemCategory
 from stallwatch.clock import get_current_time
 from stallwatch.game_server import GameServer
 from stallwatch.signals import Channel, publish_signal
@@ -26,7 +27,8 @@ class NewEvent(NamedTuple):
     body: str
     rule_id: UUID | None = None
     actor_id: UUID | None = None
-    item_id: int | None = None
+    icon: str | None = None
+    category: ItemCategory | None = None
 
 
 # The row locks hold off a concurrent deletion. A user, rule or device that is already gone is
@@ -42,7 +44,7 @@ _STORE_EVENTS = text("""
         FOR KEY SHARE
     ), inserted AS (
         INSERT INTO alert_events (
-            user_id, kind, server, ref_type, ref_id, title, body, rule_id, actor_id, item_id,
+            user_id, kind, server, ref_type, ref_id, title, body, rule_id, actor_id, icon, category,
             id, created_at, read
         )
         SELECT event.*, gen_random_uuid(), :now, false
@@ -50,9 +52,9 @@ _STORE_EVENTS = text("""
             CAST(:user_id AS uuid[]), CAST(:kind AS text[]), CAST(:server AS text[]),
             CAST(:ref_type AS text[]), CAST(:ref_id AS text[]), CAST(:title AS text[]),
             CAST(:body AS text[]), CAST(:rule_id AS uuid[]), CAST(:actor_id AS uuid[]),
-            CAST(:item_id AS integer[])
+            CAST(:icon AS text[]), CAST(:category AS text[])
         ) AS event (
-            user_id, kind, server, ref_type, ref_id, title, body, rule_id, actor_id, item_id
+            user_id, kind, server, ref_type, ref_id, title, body, rule_id, actor_id, icon, category
         )
         WHERE user_id IN (SELECT id FROM recipients)
             AND (rule_id IS NULL OR rule_id IN (SELECT id FROM rules))

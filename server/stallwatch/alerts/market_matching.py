@@ -85,7 +85,8 @@ def _build_listing_events(lookup: RuleLookup, candidate: ListingCandidate) -> It
             server=listing.server,
             ref_type=AlertReferenceType.LISTING,
             ref_id=listing.id,
-            item_id=listing.item_id,
+            icon=listing.icon,
+            category=listing.category,
             title=title,
             body=bodies[rule.locale],
         )

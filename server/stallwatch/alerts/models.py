@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index, SmallInteger, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from stallwatch.catalog.models import ItemCategory
 from stallwatch.clock import get_current_time
 from stallwatch.database import Base
 from stallwatch.game_server import GameServer
@@ -53,6 +54,9 @@ class AlertRule(Base):
     max_price: Mapped[int | None] = mapped_column(BigInteger)
     min_refine: Mapped[int | None] = mapped_column(SmallInteger)
     min_discount_percent: Mapped[int | None] = mapped_column(SmallInteger)
+    # The tile of the item that the rule names, when the catalog has that item.
+    icon: Mapped[str | None]
+    category: Mapped[ItemCategory | None]
     enabled: Mapped[bool]
     last_fired_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
@@ -86,7 +90,8 @@ class AlertEvent(Base):
     server: Mapped[GameServer | None]
     ref_type: Mapped[AlertReferenceType]
     ref_id: Mapped[str]
-    item_id: Mapped[int | None]
+    icon: Mapped[str | None]
+    category: Mapped[ItemCategory | None]
     title: Mapped[str]
     body: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

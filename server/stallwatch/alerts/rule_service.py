@@ -7,12 +7,12 @@ from uuid import UUID
 
 from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.accounts.models import User
 from stallwatch.alerts.models import AlertRule
-from stallwatch.alerts.rule_terms import parse_rule_terms
+from stallwatch.alerts.rule_terms import ITEM_RULE_TYPES, parse_rule_terms
 from stallwatch.alerts.schemas import (
     MAX_ENABLED_RULES,
     RULE_TYPES_BY_FIELD,
@@ -21,6 +21,7 @@ from stallwatch.alerts.schemas import (
     AlertRuleResponse,
     AlertRuleUpdate,
 )
+from stallwatch.catalog.models import Item
 from stallwatch.clock import get_current_time
 from stallwatch.errors import ConflictError, InvalidFieldError, NotFoundError, UnauthorizedError
 from stallwatch.pagination import PageParameters, fetch_newest_first
@@ -64,7 +65,7 @@ async def create_rule(
     session: AsyncSession, *, user_id: UUID, values: AlertRuleCreate
 ) -> AlertRule:
     rules = await _lock_rules(session, user_id)
-    rule = build_rule(user_id=user_id, conditions=values, enabled=values.enabled)
+    rule = await build_rule(session, user_id=user_id, conditions=values, enabled=values.enabled)
     await _save_rules(session, [*rules, rule])
     return rule
 
@@ -78,7 +79,7 @@ async def create_rules(
     for conditions in batch:
         rule = next((rule for rule in rules if _get_conditions(rule) == conditions), None)
         if rule is None:
-            rule = build_rule(user_id=user_id, conditions=conditions, enabled=True)
+            rule = await build_rule(session, user_id=user_id, conditions=conditions, enabled=True)
             rules.append(rule)
         _set_enabled(rule, True)
         batch_rules.append(rule)
@@ -93,7 +94,7 @@ async def update_rule(
     rule = await get_rule(session, user_id=user_id, rule_id=rule_id)
     conditions = _merge_conditions(rule, changes)
     if conditions != _get_conditions(rule):
-        _set_conditions(rule, conditions)
+        await _set_conditions(session, rule, conditions)
     if changes.enabled is not None:
         _set_enabled(rule, changes.enabled)
     await _save_rules(session, rules)
@@ -106,9 +107,11 @@ async def delete_rule(session: AsyncSession, *, user_id: UUID, rule_id: UUID) ->
     await session.execute(delete(AlertRule).where(AlertRule.id == rule.id))
 
 
-def build_rule(*, user_id: UUID, conditions: AlertConditions, enabled: bool) -> AlertRule:
+async def build_rule(
+    session: AsyncSession, *, user_id: UUID, conditions: AlertConditions, enabled: bool
+) -> AlertRule:
     rule = AlertRule(user_id=user_id, enabled=enabled)
-    _set_conditions(rule, conditions)
+    await _set_conditions(session, rule, conditions)
     return rule
 
 
@@ -116,11 +119,22 @@ def _get_conditions(rule: AlertRule) -> AlertConditions:
     return AlertConditions.model_validate(rule)
 
 
-def _set_conditions(rule: AlertRule, conditions: AlertConditions) -> None:
+async def _set_conditions(
+    session: AsyncSession, rule: AlertRule, conditions: AlertConditions
+) -> None:
     values = {field: getattr(conditions, field) for field in AlertConditions.model_fields}
     for column, value in (values | asdict(parse_rule_terms(conditions))).items():
         setattr(rule, column, value)
     rule.active_since = get_current_time()
+    item = await _find_named_item(session, rule) if rule.type in ITEM_RULE_TYPES else None
+    rule.icon, rule.category = (item.icon, item.category) if item else (None, None)
+
+
+async def _find_named_item(session: AsyncSession, rule: AlertRule) -> Item | None:
+    if rule.item_id:
+        return await session.get(Item, rule.item_id)
+    has_name = func.lower(Item.name) == rule.search_text.lower()
+    return await session.scalar(select(Item).where(has_name).order_by(Item.id).limit(1))
 
 
 def _set_enabled(rule: AlertRule, enabled: bool) -> None:

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field, ValidationInfo, field_validator
 
 from stallwatch.alerts.models import AlertEventKind, AlertReferenceType, AlertType
+from stallwatch.catalog.models import ItemCategory
 from stallwatch.game_server import GameServer
 from stallwatch.market.field_types import Price, Refine
 from stallwatch.schemas import ApiModel, CatalogId, InputText
@@ -71,6 +72,8 @@ class AlertRuleResponse(ApiModel):
     max_price: int | None
     min_refine: int | None
     min_discount_percent: int | None
+    icon: str | None
+    category: ItemCategory | None
     enabled: bool
     last_fired_at: datetime | None
     created_at: datetime
@@ -84,7 +87,8 @@ class AlertEventResponse(ApiModel):
     server: GameServer | None
     ref_type: AlertReferenceType
     ref_id: str
-    item_id: int | None
+    icon: str | None
+    category: ItemCategory | None
     title: str
     body: str
     created_at: datetime

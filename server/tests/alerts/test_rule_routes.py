@@ -7,6 +7,7 @@ from stallwatch.alerts.rule_service import MAX_STORED_RULES
 from stallwatch.game_server import GameServer
 from tests.factories.accounts import create_user
 from tests.factories.alerts import create_event, create_rule, fetch_events
+from tests.factories.catalog import create_item
 
 RULE = {"type": "listing", "keyword": "Poring Card", "server": "RoZ"}
 
@@ -34,6 +35,16 @@ async def test_lists_created_rule(member):
     assert response.status_code == 201
     assert response.json().items() >= (conditions | {"enabled": True, "lastFiredAt": None}).items()
     assert await list_rules(member) == [response.json()]
+
+
+@pytest.mark.parametrize(
+    ("changes", "icon"),
+    [({"keyword": "elunium"}, "ore"), ({"itemId": 985}, "ore"), ({"keyword": "Elu"}, None)],
+)
+async def test_takes_icon_of_named_item(session, member, changes, icon):
+    await create_item(session, id=985, name="Elunium", icon="ore")
+
+    assert (await member.post("/alert-rules", json=RULE | changes)).json()["icon"] == icon
 
 
 async def test_requires_sign_in(client):

@@ -16,7 +16,7 @@ _sequence = count(1)
 async def create_rule(session, user, *, enabled=True, **overrides):
     defaults = {"type": "listing", "keyword": "Poring Card", "server": GameServer.ROZ}
     conditions = AlertConditions(**defaults | overrides)
-    rule = build_rule(user_id=user.id, conditions=conditions, enabled=enabled)
+    rule = await build_rule(session, user_id=user.id, conditions=conditions, enabled=enabled)
     session.add(rule)
     await session.commit()
     return rule

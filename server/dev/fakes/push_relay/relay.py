@@ -4,6 +4,7 @@ import asyncio
 from collections import defaultdict, deque
 from contextlib import suppress
 from enum import StrEnum
+from itertools import count
 from typing import Any, Literal
 
 from fastapi import FastAPI, Request, Response, WebSocket, WebSocketDisconnect
@@ -72,9 +73,12 @@ class FakeRelay:
         return logs
 
     async def forward_pushes(self, socket: WebSocket, token: str) -> None:
-        while True:
-            notification = await self._undelivered[token].get()
-            await socket.send_json(notification.model_dump(include={"title", "message", "data"}))
+        queue = self._undelivered[token]
+        backlog_size = queue.qsize()
+        for index in count():
+            push = await queue.get()
+            message = {"title": push.title, "body": push.message, "data": push.data}
+            await socket.send_json({"message": message, "wasQueued": index < backlog_size})
 
 
 def _build_failure_log(notification: Notification, token: str, error: str) -> dict[str, str]:
@@ -105,8 +109,8 @@ def create_relay_app(relay: FakeRelay) -> FastAPI:
             case Mode.GARBAGE:
                 return HTMLResponse(b"<html>\xff\x00</html>")
         logs = [log for notification in body.notifications for log in relay.accept(notification)]
-        count = sum(len(notification.tokens) for notification in body.notifications)
-        return JSONResponse({"success": "ok", "counts": count, "logs": logs})
+        token_count = sum(len(notification.tokens) for notification in body.notifications)
+        return JSONResponse({"success": "ok", "counts": token_count, "logs": logs})
 
     @app.put("/control")
     async def set_controls(controls: Controls) -> Controls:
