@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { Linking } from 'react-native';
 
 import { App } from '@/app/App';
 import { bundledAssetReader } from '@/lib/services/assetReader';
@@ -16,6 +17,7 @@ const services: Services = {
   tokenStore: secureTokenStore,
   shareSheet: systemShareSheet,
   fileUploader: nativeFileUploader,
+  openSystemSettings: () => Linking.openSettings(),
   // A platform build replaces these two: see docs/platform-build.md.
   pushGateway: unavailablePushGateway,
   AdSlot: () => null,

@@ -1,6 +1,8 @@
+import { PushMessageHost } from '@/components/alerts/PushMessageHost';
 import { useAccountLocaleSync } from '@/hooks/useAccount';
 import { useConnectionMonitor } from '@/hooks/useConnectionMonitor';
 import { useImageCacheCleanup } from '@/hooks/usePostImages';
+import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { useSaveLifecycle } from '@/hooks/useSaves';
 import { useSignalSocket } from '@/hooks/useSignals';
 
@@ -13,6 +15,7 @@ export function AppEffects() {
   useImageCacheCleanup();
 
   useSignalSocket();
+  usePushRegistration();
 
-  return null;
+  return <PushMessageHost />;
 }

@@ -1,14 +1,15 @@
 /** The development entry: the same app as `/index.ts`, with fakes handed in. */
 
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { App } from '@/app/App';
 import { AdPlaceholder } from '@/dev/fakes/AdPlaceholder';
 import { browserServices } from '@/dev/fakes/browserServices';
+import { fakePushGateway, promptForPermission } from '@/dev/fakes/push/fakePushGateway';
+import { FakePushOverlay } from '@/dev/fakes/push/FakePushOverlay';
 import { API_URL } from '@/dev/serviceUrls';
 import { bundledAssetReader } from '@/lib/services/assetReader';
-import { unavailablePushGateway } from '@/lib/services/pushGateway';
 import type { Services } from '@/lib/services/services';
 import { systemShareSheet } from '@/lib/services/shareSheet';
 import { nativeFileUploader } from '@/lib/services/fileUploader';
@@ -20,13 +21,19 @@ const services: Services = {
   tokenStore: secureTokenStore,
   shareSheet: systemShareSheet,
   fileUploader: nativeFileUploader,
-  pushGateway: unavailablePushGateway,
+  pushGateway: fakePushGateway,
+  openSystemSettings: promptForPermission,
   AdSlot: AdPlaceholder,
   ...(Platform.OS === 'web' && browserServices),
 };
 
 function DevelopmentApp() {
-  return <App services={services} />;
+  return (
+    <View style={{ flex: 1 }}>
+      <App services={services} />
+      <FakePushOverlay />
+    </View>
+  );
 }
 
 registerRootComponent(DevelopmentApp);

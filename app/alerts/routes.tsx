@@ -1,20 +1,29 @@
-import type { ScreenPaths } from '@/app/navigation/stack';
-import type { GameServer } from '@/lib/gameServer';
+import { AlertEditorScreen } from '@/app/alerts/AlertEditorScreen';
+import { AlertEventScreen } from '@/app/alerts/AlertEventScreen';
+import { Stack, type ScreenPaths } from '@/app/navigation/stack';
+import type { AlertConditions } from '@/lib/alerts/types';
 
 export type AlertsParamList = {
-  AlertEditor:
-    | {
-        ruleId?: string;
-        type?: 'listing' | 'outfit' | 'party' | 'megaphone';
-        keyword?: string;
-        server?: GameServer;
-        itemId?: number;
-        maxPrice?: number;
-        minRefine?: number;
-      }
-    | undefined;
+  /** Edits the rule `ruleId`, or starts a new one from the given conditions. */
+  AlertEditor: ({ ruleId?: string } & Partial<AlertConditions>) | undefined;
+  AlertEvent: { eventId: string };
 };
 
-export const alertsScreens = <></>;
+export const alertsScreens = (
+  <>
+    <Stack.Screen
+      name="AlertEditor"
+      component={AlertEditorScreen}
+      getId={({ params }) => params?.ruleId}
+    />
+    <Stack.Screen name="AlertEvent" component={AlertEventScreen} />
+  </>
+);
 
-export const ALERTS_PATHS: ScreenPaths = {};
+export const ALERTS_PATHS: ScreenPaths = {
+  AlertEditor: {
+    path: 'alerts/editor',
+    parse: { itemId: Number, maxPrice: Number, minRefine: Number, minDiscountPercent: Number },
+  },
+  AlertEvent: 'alerts/events/:eventId',
+};

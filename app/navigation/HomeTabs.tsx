@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { CommunityScreen } from '@/app/community/CommunityScreen';
+import { AlertsScreen } from '@/app/alerts/AlertsScreen';
 import { MarketScreen } from '@/app/market/MarketScreen';
 import { ToolsScreen } from '@/app/planner/ToolsScreen';
 import { TabBar } from '@/components/navigation/TabBar';
@@ -21,6 +22,7 @@ export function HomeTabs() {
       <Tab.Screen name="Market" component={MarketScreen} />
       <Tab.Screen name="Community" component={CommunityScreen} />
       <Tab.Screen name="Tools" component={ToolsScreen} />
+      <Tab.Screen name="Alerts" component={AlertsScreen} />
     </Tab.Navigator>
   );
 }

@@ -25,6 +25,8 @@ interface PagedListProps<Item> extends Pick<FlatListProps<Item>, 'onScroll' | 'o
   skeletonRow?: ReactNode;
   hasAds?: boolean;
   bottomPadding?: number;
+  /** What a pull does, when it must reload more than `query`. */
+  onRefresh?: () => Promise<unknown>;
   ref?: React.Ref<FlatList<Item>>;
 }
 
@@ -39,10 +41,11 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
     skeletonRow,
     hasAds,
     bottomPadding = 12,
+    onRefresh = query.refetch,
     ...listProps
   } = props;
   const items = useMemo(() => flattenPages(query.data, getKey), [query.data, getKey]);
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(onRefresh);
 
   const renderItem = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => (

@@ -14,6 +14,7 @@ export interface Services {
   assetReader: AssetReader;
   tokenStore: TokenStore;
   pushGateway: PushGateway;
+  openSystemSettings: () => Promise<unknown>;
   shareSheet: ShareSheet;
   fileUploader: FileUploader;
   AdSlot: AdSlot;

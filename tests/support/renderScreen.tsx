@@ -27,6 +27,7 @@ export function createServices(overrides: Partial<Services> = {}): Services {
     tokenStore: { getToken: async () => null, setToken: jest.fn(), deleteToken: jest.fn() },
     pushGateway: unavailablePushGateway,
     fileUploader: { uploadFile: jest.fn() },
+    openSystemSettings: jest.fn(async () => {}),
     shareSheet: { shareText: jest.fn(async () => {}) },
     AdSlot: () => <Text>Advertisement</Text>,
     ...overrides,

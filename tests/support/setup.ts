@@ -4,6 +4,7 @@ import { setLocale } from '@/lib/i18n';
 import { useConfirmationStore } from '@/stores/confirmation';
 import { useConnectionStore } from '@/stores/connection';
 import { usePreferences } from '@/stores/preferences';
+import { usePushPermissionStore } from '@/stores/pushPermission';
 import { useSessionStore } from '@/stores/session';
 import { useToastStore } from '@/stores/toast';
 
@@ -28,6 +29,7 @@ beforeEach(async () => {
   useConfirmationStore.setState(useConfirmationStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
   usePreferences.setState(usePreferences.getInitialState());
+  usePushPermissionStore.setState(usePushPermissionStore.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());
   useToastStore.setState(useToastStore.getInitialState());
   setLocale('en');
