@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { DatabaseScreen } from '@/app/catalog/DatabaseScreen';
 import { CommunityScreen } from '@/app/community/CommunityScreen';
 import { AlertsScreen } from '@/app/alerts/AlertsScreen';
 import { MarketScreen } from '@/app/market/MarketScreen';
@@ -20,6 +21,7 @@ export function HomeTabs() {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Market" component={MarketScreen} />
+      <Tab.Screen name="Database" component={DatabaseScreen} />
       <Tab.Screen name="Community" component={CommunityScreen} />
       <Tab.Screen name="Tools" component={ToolsScreen} />
       <Tab.Screen name="Alerts" component={AlertsScreen} />

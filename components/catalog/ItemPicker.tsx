@@ -8,10 +8,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useItemIndex } from '@/hooks/useCatalog';
-import { formatItemKind, formatItemName } from '@/lib/catalog/labels';
+import { formatItemKind } from '@/lib/catalog/labels';
 import { searchItems } from '@/lib/catalog/search';
 import type { ItemSummary } from '@/lib/catalog/types';
 import { t } from '@/lib/i18n';
+import { formatItemName } from '@/lib/market/listingText';
 
 interface ItemPickerProps {
   /** Limits the items on offer. */
@@ -39,7 +40,7 @@ export function ItemPicker({ isEligible, onSelect }: ItemPickerProps) {
             renderItem={({ item }) => (
               <ListRow
                 leading={<ItemTile icon={item.icon} category={item.category} size={40} />}
-                title={formatItemName(item)}
+                title={formatItemName(item.name, item.slots)}
                 subtitle={formatItemKind(item)}
                 onPress={() => onSelect(item)}
               />

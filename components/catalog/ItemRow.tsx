@@ -2,8 +2,9 @@ import { memo, type ReactNode } from 'react';
 
 import { CatalogRow } from '@/components/catalog/CatalogRow';
 import { ItemTile } from '@/components/ui/ItemTile';
-import { formatItemKind, formatItemName } from '@/lib/catalog/labels';
+import { formatItemKind } from '@/lib/catalog/labels';
 import type { ItemSummary } from '@/lib/catalog/types';
+import { formatItemName } from '@/lib/market/listingText';
 
 interface ItemRowProps {
   item: ItemSummary;
@@ -15,7 +16,7 @@ export const ItemRow = memo(function ItemRow({ item, trailing, onSelect }: ItemR
   return (
     <CatalogRow
       tile={<ItemTile icon={item.icon} category={item.category} />}
-      title={formatItemName(item)}
+      title={formatItemName(item.name, item.slots)}
       subtitle={formatItemKind(item)}
       trailing={trailing}
       onPress={() => onSelect(item)}

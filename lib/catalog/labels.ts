@@ -2,16 +2,16 @@ import { catalog } from '@/constants/locales/en/catalog';
 import { getItemKind, type ClassifiableItem } from '@/lib/catalog/itemKinds';
 import type { Monster } from '@/lib/catalog/types';
 import { t } from '@/lib/i18n';
+import { joinFacts } from '@/lib/market/listingText';
 import { formatNumber } from '@/lib/numberFormat';
+
+export const ELEMENTS = Object.keys(catalog.elements) as Monster['element'][];
+export const RACES = Object.keys(catalog.races) as Monster['race'][];
+export const SIZES = Object.keys(catalog.sizes) as Monster['size'][];
 
 const HEAD_LOCATIONS = ['Head_Top', 'Head_Mid', 'Head_Low'] as const;
 // Above this rate, "1 in 2" says less than the percentage does.
 const MAX_RATE_WITH_ODDS = 10;
-
-/** Names repeat, so a slotted item is written as players write it: "Knife [3]". */
-export function formatItemName({ name, slots }: { name: string; slots: number }): string {
-  return slots > 0 ? `${name} [${slots}]` : name;
-}
 
 export function formatItemKind(item: ClassifiableItem): string {
   const kind = getItemKind(item);
@@ -27,7 +27,7 @@ export function formatElement({ element, elementLevel }: Monster): string {
 
 export function formatMonsterTraits(monster: Monster): string {
   const race = t(`catalog.races.${monster.race}`);
-  return [formatElement(monster), race, t(`catalog.sizes.${monster.size}`)].join(' · ');
+  return joinFacts([formatElement(monster), race, t(`catalog.sizes.${monster.size}`)]);
 }
 
 /** `rate` is a percentage with at most two decimals, all of which are shown. */
@@ -37,15 +37,22 @@ export function formatDropRate(rate: number): string {
 
 export function formatDropOdds(rate: number): string | null {
   if (rate > MAX_RATE_WITH_ODDS) return null;
-  return t('catalog.drops.odds', { count: formatNumber(Math.round(100 / rate)) });
+  return t('catalog.drops.odds', { total: formatNumber(Math.round(100 / rate)) });
 }
 
 function isNamedArea(areaCode: string): areaCode is keyof typeof catalog.areas {
   return Object.hasOwn(catalog.areas, areaCode);
 }
 
-/** Returns the name of the area that a map such as "prt_fild08" lies in, if the app knows it. */
-export function findAreaName(mapCode: string): string | null {
+function getAreaName(mapCode: string): string {
   const areaCode = mapCode.replace(/_?\d+$/, '');
-  return isNamedArea(areaCode) ? t(`catalog.areas.${areaCode}`) : null;
+  return isNamedArea(areaCode) ? t(`catalog.areas.${areaCode}`) : t('catalog.monster.otherMaps');
+}
+
+/** Groups codes such as "prt_fild08" under their area's name, in order of first appearance. */
+export function groupMapsByArea(mapCodes: string[]): { areaName: string; codes: string[] }[] {
+  return [...new Set(mapCodes.map(getAreaName))].map((areaName) => ({
+    areaName,
+    codes: mapCodes.filter((code) => getAreaName(code) === areaName),
+  }));
 }

@@ -40,7 +40,8 @@ function orderByRank<Row>(rows: readonly Row[], getRank: (row: Row) => number): 
     const rank = getRank(row);
     if (rank !== NO_MATCH) (rowsByRank[rank] ??= []).push(row);
   }
-  return rowsByRank.flat();
+  // `concat` copies in bulk, where `flat` visits each row.
+  return rowsByRank.reduce((ordered, rankRows) => ordered.concat(rankRows), []);
 }
 
 function isInCategory(item: ItemSummary, category: ItemCategory): boolean {

@@ -154,6 +154,7 @@ class TestSkillTrees:
         (ITEMS, "Attack: 12", "Attack: 99\n    Attack: 12"),
         (ITEMS, "Header:", "\ufeffHeader:"),
         (MONSTERS, "Item: Shiv_", "Item: SHIV_"),
+        (MONSTERS, "Name: Blob King", "Name: Blob\u00a0King"),
         (MONSTERS, "Race: Plant", "Race: PLANT"),
     ],
 )
@@ -197,7 +198,7 @@ def test_names_file_and_cause(checkout, relative_path, old, new, expected_messag
 
 def test_rejects_empty_file(checkout):
     (checkout.root / MONSTERS).write_text("")
-    with pytest.raises(CatalogFileError, match=r"mob_db\.yml: the content"):
+    with pytest.raises(CatalogFileError, match=r"mob_db\.yml: is empty"):
         read_rathena_catalog(checkout)
 
 

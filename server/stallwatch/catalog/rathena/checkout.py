@@ -4,7 +4,7 @@ import gc
 from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from pathlib import Path
-from typing import Any, TypeVar
+from typing import TypeVar
 
 import yaml
 from pydantic import ValidationError
@@ -25,7 +25,7 @@ def _validate(model: type[ModelT], value: object, *, path: Path, context: str = 
         return model.model_validate(value)
     except ValidationError as error:
         problem = error.errors()[0]
-        location = ".".join(str(part) for part in problem["loc"]) or "the content"
+        location = ".".join(str(part) for part in problem["loc"])
         found = f" (found {problem['input']!r:.60})" if isinstance(problem["input"], str) else ""
         raise CatalogFileError(path, f"{context}{location}: {problem['msg']}{found}") from error
 
@@ -67,7 +67,10 @@ class Checkout:
         if path in ancestors:
             raise CatalogFileError(path, "imports itself")
         self.report(f"Reading {relative_path}")
-        file = _validate(DatabaseFile, self._parse_yaml(relative_path), path=path)
+        content = self._parse_yaml(relative_path)
+        if not isinstance(content, dict):
+            raise CatalogFileError(path, "is empty, or not a map with a Header")
+        file = _validate(DatabaseFile, content, path=path)
         if (file.header.type, file.header.version) != entry_type.header:
             expected = "{} version {}".format(*entry_type.header)
             found = f"{file.header.type} version {file.header.version}"
@@ -84,7 +87,7 @@ class Checkout:
                     entry_type, imported.path, ancestors=(*ancestors, path)
                 )
 
-    def _parse_yaml(self, relative_path: str) -> Any:  # noqa: ANN401
+    def _parse_yaml(self, relative_path: str) -> object:
         # Parsing allocates millions of nodes, and collections meanwhile would double its time.
         gc.disable()
         # The base loader builds only strings, lists and maps, so an item named "No" or "007" keeps

@@ -29,12 +29,16 @@ def _ignore_case(spellings: tuple[str, ...]) -> BeforeValidator:
     return BeforeValidator(lambda value: canonical.get(str(value).casefold(), value))
 
 
+def _collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
+
+
 def _keep_enabled_flags(flags: dict[str, bool]) -> dict[str, bool]:
     return {name.casefold(): True for name, is_enabled in flags.items() if is_enabled}
 
 
 Count = Annotated[int, Field(ge=0, le=MAX_INT32)]
-Name = Annotated[InputText, Field(min_length=1)]
+Name = Annotated[InputText, Field(min_length=1), AfterValidator(_collapse_whitespace)]
 # rAthena compares the names by which entries refer to each other without regard to case.
 Key = Annotated[Name, AfterValidator(str.casefold)]
 # A map of booleans, reduced to its true entries under case-folded names.

@@ -1,0 +1,32 @@
+import { memo, type ReactNode } from 'react';
+
+import { CatalogRow } from '@/components/catalog/CatalogRow';
+import { MonsterTile } from '@/components/catalog/MonsterTile';
+import { Badge } from '@/components/ui/Badge';
+import { Text } from '@/components/ui/Text';
+import { formatMonsterTraits } from '@/lib/catalog/labels';
+import type { Monster } from '@/lib/catalog/types';
+import { t } from '@/lib/i18n';
+import { joinFacts } from '@/lib/market/listingText';
+
+interface MonsterRowProps {
+  monster: Monster;
+  /** Takes the place of the level, which moves to the subtitle. */
+  trailing?: ReactNode;
+  onSelect: (monster: Monster) => void;
+}
+
+export const MonsterRow = memo(function MonsterRow(props: MonsterRowProps) {
+  const { monster, trailing, onSelect } = props;
+  const level = t('catalog.monster.shortLevel', { level: monster.level });
+  return (
+    <CatalogRow
+      tile={<MonsterTile monster={monster} />}
+      title={monster.name}
+      badge={monster.isMvp && <Badge tone="dark" label={t('catalog.monster.mvp')} />}
+      subtitle={trailing ? joinFacts([level, monster.maps[0]]) : formatMonsterTraits(monster)}
+      trailing={trailing ?? <Text variant="subheading">{level}</Text>}
+      onPress={() => onSelect(monster)}
+    />
+  );
+});
