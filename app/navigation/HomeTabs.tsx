@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { DatabaseScreen } from '@/app/catalog/DatabaseScreen';
-import { CommunityScreen } from '@/app/community/CommunityScreen';
 import { AlertsScreen } from '@/app/alerts/AlertsScreen';
+import { CommunityScreen } from '@/app/community/CommunityScreen';
 import { MarketScreen } from '@/app/market/MarketScreen';
 import { ToolsScreen } from '@/app/planner/ToolsScreen';
 import { TabBar } from '@/components/navigation/TabBar';
@@ -21,10 +21,10 @@ export function HomeTabs() {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Market" component={MarketScreen} />
+      <Tab.Screen name="Alerts" component={AlertsScreen} />
       <Tab.Screen name="Database" component={DatabaseScreen} />
       <Tab.Screen name="Community" component={CommunityScreen} />
       <Tab.Screen name="Tools" component={ToolsScreen} />
-      <Tab.Screen name="Alerts" component={AlertsScreen} />
     </Tab.Navigator>
   );
 }

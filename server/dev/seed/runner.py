@@ -1,8 +1,8 @@
 from collections.abc import Awaitable, Callable
 
 from dev.seed.accounts import seed_accounts
-from dev.seed.community import seed_community
 from dev.seed.alerts import seed_alerts
+from dev.seed.community import seed_community
 from dev.seed.megaphones import seed_megaphones
 from dev.seed.price_history import seed_price_history
 from dev.seed.recruitment import seed_recruitment
