@@ -7,7 +7,6 @@ fails, and no connection may be held while the SMTP server answers.
 import hmac
 import secrets
 from datetime import timedelta
-from ipaddress import IPv6Address, ip_address, ip_network
 
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
@@ -19,6 +18,7 @@ from stallwatch.accounts.models import Locale, SignInCode
 from stallwatch.accounts.schemas import Account, SignInResult
 from stallwatch.accounts.tokens import issue_token
 from stallwatch.accounts.users import get_or_create_user
+from stallwatch.client_network import get_client_network
 from stallwatch.clock import get_current_time
 from stallwatch.database import SessionFactory
 from stallwatch.errors import ApiError
@@ -43,17 +43,6 @@ class CodeExpiredError(ApiError):
 
 class CodeTriesExhaustedError(ApiError):
     code = "code_tries_exhausted"
-
-
-def get_client_network(client_address: str) -> str:
-    """Return what counts as one client: an IPv4 address, or the /64 of an IPv6 address."""
-    try:
-        address = ip_address(client_address)
-    except ValueError:  # A trusted proxy can forward any text.
-        return client_address
-    if isinstance(address, IPv6Address):
-        return str(address.ipv4_mapped or ip_network((address.packed, 64), strict=False))
-    return str(address)
 
 
 def _hash_code(code: str, *, email: str, settings: Settings) -> str:

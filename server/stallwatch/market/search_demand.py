@@ -4,12 +4,13 @@ import hmac
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import Select, and_, bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from stallwatch.client_network import get_client_network
 from stallwatch.clock import get_current_time
 from stallwatch.game_server import GameServer
-from stallwatch.market.bulk_sql import upsert_rows
+from stallwatch.market.bulk_sql import get_table, upsert_rows
 from stallwatch.market.models import SearchDemand
 from stallwatch.normalization import normalize_text
 from stallwatch.settings import Settings
@@ -21,6 +22,33 @@ MAX_PENDING_PER_SERVER = 50
 MAX_PENDING_PER_CLIENT = 5
 # A request that the crawler has not served lapses after this long.
 DEMAND_LIFETIME = timedelta(minutes=10)
+
+_IS_SERVER = SearchDemand.server == bindparam("server")
+_IS_KEYWORD = SearchDemand.normalized_keyword == bindparam("keyword")
+_IS_OWN = SearchDemand.requester_hash == bindparam("requester")
+_IS_PENDING = SearchDemand.requested_at > bindparam("lapse_cutoff")
+# Search-as-you-type sends each prefix of a name, and only the last one is worth a crawl. The final
+# character is ignored, since a Korean syllable changes while it is typed.
+_IS_TYPED_PREFIX = _IS_OWN & func.starts_with(
+    bindparam("keyword"), func.left(SearchDemand.normalized_keyword, -1)
+)
+_DELETE_TYPED_PREFIXES = delete(get_table(SearchDemand)).where(_IS_SERVER, _IS_TYPED_PREFIX)
+
+
+def _build_queue_state_statement() -> Select[bool, bool]:
+    """Select whether a keyword is pending, and whether it needs a crawl and fits in the queue."""
+    is_fresh = SearchDemand.crawled_at > bindparam("stale_cutoff")
+    is_kept = _IS_PENDING & ~_IS_TYPED_PREFIX
+    can_queue = and_(
+        func.count().filter(_IS_KEYWORD, _IS_PENDING | is_fresh) == 0,
+        func.count().filter(is_kept) < MAX_PENDING_PER_SERVER,
+        func.count().filter(is_kept, _IS_OWN) < MAX_PENDING_PER_CLIENT,
+    )
+    is_pending = func.count().filter(_IS_KEYWORD, _IS_PENDING) > 0
+    return select(is_pending, can_queue).where(_IS_SERVER, _IS_KEYWORD | _IS_PENDING)
+
+
+_SELECT_QUEUE_STATE = _build_queue_state_statement()
 
 
 def is_keyword_driven(settings: Settings, server: GameServer) -> bool:
@@ -47,48 +75,37 @@ async def request_crawl(
     if not is_crawlable or not is_keyword_driven(settings, server):
         return False
 
-    now = get_current_time()
-    demand = await session.get(SearchDemand, (server, normalized_keyword))
-    if demand and demand.requested_at and demand.requested_at > now - DEMAND_LIFETIME:
-        return True
-    freshness = timedelta(seconds=settings.crawl_poll_interval_seconds)
-    if demand and demand.crawled_at and demand.crawled_at > now - freshness:
-        return False
-
     secret = settings.secret_key.get_secret_value().encode()
-    requester_hash = hmac.digest(secret, client_address.encode(), "sha256").hex()
-    if not await _reserve_queue_slot(session, server, normalized_keyword, requester_hash):
-        return False
+    requester_hash = hmac.digest(
+        secret, get_client_network(client_address).encode(), "sha256"
+    ).hex()
+    now = get_current_time()
+    values = {
+        "server": server,
+        "keyword": normalized_keyword,
+        "requester": requester_hash,
+        "lapse_cutoff": now - DEMAND_LIFETIME,
+        "stale_cutoff": now - timedelta(seconds=settings.crawl_poll_interval_seconds),
+    }
+    is_pending, can_queue = (await session.execute(_SELECT_QUEUE_STATE, values)).one()
+    if can_queue:
+        # Checked again under a lock, so that concurrent searches cannot exceed the bounds together.
+        await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"demand:{server}"))))
+        is_pending, can_queue = (await session.execute(_SELECT_QUEUE_STATE, values)).one()
+    if not can_queue:
+        return is_pending
+
+    await session.execute(_DELETE_TYPED_PREFIXES, values)
     row = {
         "server": server,
         "normalized_keyword": normalized_keyword,
         "keyword": keyword,
         "requested_at": now,
         "requester_hash": requester_hash,
-        "crawled_at": None,
     }
     await upsert_rows(session, SearchDemand, [row])
     await publish_signal(session, Channel.CRAWL_REQUESTED, server)
     return True
-
-
-async def _reserve_queue_slot(
-    session: AsyncSession, server: GameServer, normalized_keyword: str, requester_hash: str
-) -> bool:
-    # The lock keeps concurrent searches from exceeding the bounds together.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"demand:{server}"))))
-    # Search-as-you-type sends each prefix of a name, and only the last one is worth a crawl. The
-    # final character is ignored, since a Korean syllable changes while it is typed.
-    await session.execute(
-        delete(SearchDemand).where(
-            SearchDemand.server == server,
-            SearchDemand.requester_hash == requester_hash,
-            func.starts_with(normalized_keyword, func.left(SearchDemand.normalized_keyword, -1)),
-        )
-    )
-    pending = await list_pending_demands(session, server=server)
-    own_count = sum(demand.requester_hash == requester_hash for demand in pending)
-    return len(pending) < MAX_PENDING_PER_SERVER and own_count < MAX_PENDING_PER_CLIENT
 
 
 async def list_pending_demands(
@@ -111,8 +128,6 @@ async def mark_keyword_crawled(session: AsyncSession, *, server: GameServer, key
         "server": server,
         "normalized_keyword": normalize_text(keyword),
         "keyword": keyword,
-        "requested_at": None,
-        "requester_hash": None,
         "crawled_at": get_current_time(),
     }
     demand = await session.get(

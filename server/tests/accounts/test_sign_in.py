@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from stallwatch.accounts import users
 from stallwatch.accounts.models import SignInCode
-from stallwatch.accounts.sign_in import get_client_network
+from stallwatch.client_network import get_client_network
 from stallwatch.clock import get_current_time
 from tests.factories.accounts import create_user
 
