@@ -13,37 +13,44 @@ from stallwatch.crawler.schedule import REFRESH_INTERVAL, record_attempt, select
 
 FULL_LIST_INTERVAL = timedelta(minutes=5)
 MAX_VENDOR_PAGE_COUNT = 250
-# The vendor list is read again after this many shops, so a new stall never waits for a full sweep.
-MAX_SHOPS_PER_PASS = 200
+# The vendor list is read again after this many shops, since its older entries may have closed.
+MAX_SHOPS_PER_SWEEP = 200
 
 _FULL_LIST_KEY = "all"
 _NEWEST_PAGE_KEY = "newest"
 
 
 async def crawl_due_shops(run: CrawlRun) -> None:
-    """Read the vendor list if it is due, then its new shops and those due for a refresh.
-
-    A stall cannot gain items without reopening, which gives it a new, higher vendor id. Between
-    two reads of the full list, polling the newest vendors therefore finds the new listings.
-    """
-    poll_interval = timedelta(seconds=run.settings.crawl_poll_interval_seconds)
+    """Sweep the shops that are new or due for a refresh, and poll for new ones meanwhile."""
     if await _select_due(run, TargetKind.VENDOR_LIST, [_FULL_LIST_KEY], FULL_LIST_INTERVAL):
-        vendors = await _read_all_vendors(run)
-    elif await _select_due(run, TargetKind.VENDOR_LIST, [_NEWEST_PAGE_KEY], poll_interval):
-        vendors = await _read_newest_vendors(run)
+        vendors = await _select_due_vendors(run, await _read_all_vendors(run))
+        for vendor in vendors[:MAX_SHOPS_PER_SWEEP]:
+            await _crawl_shop(run, vendor)
+            await _poll_newest_shops(run)
     else:
-        return
-
-    newest_first = sorted(vendors, key=lambda vendor: vendor.id, reverse=True)
-    vendors_by_key = {_hash_vendor(vendor): vendor for vendor in newest_first}
-    due_keys = await _select_due(run, TargetKind.SHOP, vendors_by_key, REFRESH_INTERVAL)
-    for key in due_keys[:MAX_SHOPS_PER_PASS]:
-        await _crawl_shop(run, vendors_by_key[key])
+        await _poll_newest_shops(run)
 
 
 async def crawl_all_shops(run: CrawlRun) -> None:
     for vendor in await _read_all_vendors(run):
         await _crawl_shop(run, vendor)
+
+
+async def _poll_newest_shops(run: CrawlRun) -> None:
+    """A stall cannot gain items without reopening, which gives it a new, higher vendor id."""
+    poll_interval = timedelta(seconds=run.settings.crawl_poll_interval_seconds)
+    if await _select_due(run, TargetKind.VENDOR_LIST, [_NEWEST_PAGE_KEY], poll_interval):
+        page = await _read_vendor_page(run, p=1, id_order="desc")
+        await _store_list_read(run, _NEWEST_PAGE_KEY)
+        for vendor in await _select_due_vendors(run, page.vendors):
+            await _crawl_shop(run, vendor)
+
+
+async def _select_due_vendors(run: CrawlRun, vendors: Iterable[Vendor]) -> list[Vendor]:
+    newest_first = sorted(vendors, key=lambda vendor: vendor.id, reverse=True)
+    vendors_by_key = {_hash_vendor(vendor): vendor for vendor in newest_first}
+    due_keys = await _select_due(run, TargetKind.SHOP, vendors_by_key, REFRESH_INTERVAL)
+    return [vendors_by_key[key] for key in due_keys]
 
 
 def _hash_vendor(vendor: Vendor) -> str:
@@ -69,14 +76,8 @@ async def _read_all_vendors(run: CrawlRun) -> list[Vendor]:
         if page_number >= page.page_count:
             break
     # Only a complete read counts, so the sweep starts again as soon as an outage ends.
-    await _store_list_read(run, _FULL_LIST_KEY)
+    await _store_list_read(run, _FULL_LIST_KEY, _NEWEST_PAGE_KEY)
     return list(vendors_by_id.values())
-
-
-async def _read_newest_vendors(run: CrawlRun) -> list[Vendor]:
-    page = await _read_vendor_page(run, p=1, id_order="desc")
-    await _store_list_read(run, _NEWEST_PAGE_KEY)
-    return page.vendors
 
 
 async def _read_vendor_page(run: CrawlRun, **parameters: str | int) -> VendorList:
@@ -85,10 +86,11 @@ async def _read_vendor_page(run: CrawlRun, **parameters: str | int) -> VendorLis
     return page
 
 
-async def _store_list_read(run: CrawlRun, key: str) -> None:
-    await run.store_page(
-        [], partial(record_attempt, server=run.server, kind=TargetKind.VENDOR_LIST, key=key)
-    )
+async def _store_list_read(run: CrawlRun, *keys: str) -> None:
+    record_read = partial(record_attempt, server=run.server, kind=TargetKind.VENDOR_LIST)
+    await run.store_page([], *(partial(record_read, key=key) for key in keys))
+    # The selection of due targets that follows reads the stored attempts.
+    await run.flush()
 
 
 async def _crawl_shop(run: CrawlRun, vendor: Vendor) -> None:

@@ -13,7 +13,7 @@ from stallwatch.crawler.fluxcp_parser import Shop, ShopRow, SlotItem
 from stallwatch.crawler.markup import convert_valid_rows
 from stallwatch.game_server import GameServer
 from stallwatch.market.ingest_schemas import CardInput, ListingInput, OptionInput
-from stallwatch.market.item_profiles import format_unknown_name
+from stallwatch.market.item_profiles import format_unknown_name, has_card_name
 
 
 def hash_fields(*fields: object) -> str:
@@ -31,7 +31,7 @@ async def convert_shop(
     def is_card(slot_item: SlotItem) -> bool:
         if item := catalog.get(slot_item.item_id):
             return item.type == "Card" and item.subtype != ENCHANT_SUBTYPE
-        return slot_item.name.endswith("Card")
+        return has_card_name(slot_item.name)
 
     def convert_row(row: ShopRow) -> ListingInput:
         identity = _hash_row(shop.seller_name, row)

@@ -27,7 +27,7 @@ SHOP_COLUMNS = ("id", "name", "refine", "slots", *SLOT_COLUMNS, "price", "amount
 OPTIONS_COLUMN = "random options"
 
 _TOTALS = re.compile(r"total of (\d{1,9}) record\(s\) across (\d{1,9}) page")
-_SHOP_HEADING = re.compile(r"^Vending Items Of \[(.+)\]$", re.IGNORECASE)
+_SHOP_HEADING = re.compile(r"^[^\[]*\[(.+)\]$")
 _LOCATION = re.compile(r"^(\S+), ?(\d{1,4}), ?(\d{1,4})$")
 _LINKED_ITEM_ID = re.compile(r"(?:[?&]id=|/id/)(\d{1,9})\b")
 _REFINE = re.compile(r"^\+?(\d{1,2})$")

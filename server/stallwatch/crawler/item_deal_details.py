@@ -16,10 +16,10 @@ from stallwatch.crawler.schedule import REFRESH_INTERVAL
 from stallwatch.game_server import GameServer
 from stallwatch.market.bulk_sql import build_any_condition
 from stallwatch.market.ingest_schemas import CardInput, ListingInput, OptionInput
+from stallwatch.market.item_profiles import has_card_name
 from stallwatch.market.models import Listing
 
 DETAIL_PATH = "itemDeal/itemDealView.asp"
-CARD_SUFFIXES = ("카드", "Card")
 
 
 async def queue_details(
@@ -105,8 +105,8 @@ def _add_detail(listing: Listing, detail: ItemDealDetail) -> ListingInput:
         quantity=listing.quantity,
         seller_name=detail.seller_name,
         map=detail.map_code,
-        cards=[CardInput(name=name) for name in detail.slot_names if name.endswith(CARD_SUFFIXES)],
-        enchants=[name for name in detail.slot_names if not name.endswith(CARD_SUFFIXES)],
+        cards=[CardInput(name=name) for name in detail.slot_names if has_card_name(name)],
+        enchants=[name for name in detail.slot_names if not has_card_name(name)],
         options=[OptionInput(name=text) for text in (*detail.options, *element_options)],
         maker_name=detail.maker_name,
     )

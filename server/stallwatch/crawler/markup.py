@@ -1,6 +1,7 @@
 """HTML reading that the parsers of both formats share."""
 
 import re
+import unicodedata
 from collections.abc import Callable, Sequence
 from typing import TypeVar
 
@@ -20,7 +21,7 @@ logger = structlog.get_logger()
 
 def parse_html(html: str) -> BeautifulSoup:
     # The prefix keeps Beautiful Soup from warning that a short body resembles a URL or XML.
-    return BeautifulSoup(f"<!doctype html>{html}", "lxml")
+    return BeautifulSoup(f"<!doctype html>{unicodedata.normalize('NFC', html)}", "lxml")
 
 
 def get_text(tag: Tag) -> str:

@@ -29,6 +29,10 @@ class ItemProfile(NamedTuple):
     slots: int
 
 
+def has_card_name(name: str) -> bool:
+    return normalize_text(name).endswith(_CARD_SUFFIXES)
+
+
 def format_unknown_name(item_id: int | None) -> str:
     return f"#{item_id}"
 
@@ -53,7 +57,7 @@ def infer_profile(name: str, catalog_profile: ItemProfile | None) -> ItemProfile
     if catalog_profile:
         category = ItemCategory.COSTUME if has_costume_name(name) else catalog_profile.category
         return catalog_profile._replace(name=name, category=category)
-    item_type = "Card" if normalize_text(name).endswith(_CARD_SUFFIXES) else FALLBACK_ITEM_TYPE
+    item_type = "Card" if has_card_name(name) else FALLBACK_ITEM_TYPE
     return ItemProfile(
         name=name,
         category=select_item_category(name=name, item_type=item_type, is_drawn_costume=False),

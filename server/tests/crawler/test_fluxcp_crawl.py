@@ -62,6 +62,21 @@ async def test_poll_reads_one_list_page_and_only_the_new_shop(site, crawl, time_
     assert site.get_requested_values("id") == [str(site.stalls[-1].vendor_id)]
 
 
+async def test_new_shop_does_not_wait_for_the_sweep_to_end(site, crawl, time_machine):
+    site.stalls = [build_stall(build_stall_listing()) for _ in range(25)]
+    new_stall = build_stall(build_stall_listing())
+
+    def open_stall_during_sweep(query):
+        if "id" in query and new_stall not in site.stalls:
+            site.stalls.append(new_stall)
+            time_machine.shift(timedelta(minutes=1))
+
+    site.intercept = open_stall_during_sweep
+    await crawl(RO)
+
+    assert site.get_requested_values("id")[1] == str(new_stall.vendor_id)
+
+
 async def test_refreshes_a_known_shop_before_its_listings_expire(site, crawl, time_machine):
     site.stalls = [build_stall(build_stall_listing())]
     first_seen_at = (await crawl(RO))[0].seen_at

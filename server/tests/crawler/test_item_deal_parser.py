@@ -1,3 +1,5 @@
+import unicodedata
+
 import pytest
 
 from stallwatch.crawler.errors import SourceError
@@ -139,6 +141,7 @@ def test_reads_both_pairs_of_one_detail_row():
         ("무기 (싸요)", "<!-- a<b"),
         ("(대장장이)", "(<strong>대장장이</strong>)"),
         ("</li><li>", "<br>"),
+        ("슬롯정보", unicodedata.normalize("NFD", "슬롯정보")),
     ],
 )
 def test_reads_variants_of_the_detail_page(original, replacement):
