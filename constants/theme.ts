@@ -75,6 +75,9 @@ export const TILE_COLORS = {
 
 export type TileTone = keyof typeof TILE_COLORS;
 
+/** From cheap to dear. */
+export const PRICE_SCALE_COLORS = ['#26FF91', '#FFE08A', '#FF9A8B'] as const;
+
 export const FONT_FAMILIES = {
   body: 'OpenSans_400Regular',
   bodyStrong: 'OpenSans_600SemiBold',

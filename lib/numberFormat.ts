@@ -28,3 +28,7 @@ export function formatCompactNumber(value: number): string {
   const [size, suffix] = COMPACT_UNITS[getLocale()].find(([size]) => rounded >= size) ?? [];
   return size ? `${formatNumber(rounded / size)}${suffix}` : formatNumber(value);
 }
+
+export function formatOptionalNumber(value: number | null | undefined): string {
+  return value === null || value === undefined ? '—' : formatNumber(value);
+}

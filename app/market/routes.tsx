@@ -1,13 +1,28 @@
-import type { ScreenPaths } from '@/app/navigation/stack';
+import { ItemListingsScreen } from '@/app/market/ItemListingsScreen';
+import { ListingScreen } from '@/app/market/ListingScreen';
+import { PriceHistoryScreen } from '@/app/market/PriceHistoryScreen';
+import { Stack, type ScreenPaths } from '@/app/navigation/stack';
 import type { GameServer } from '@/lib/gameServer';
 
 export type MarketParamList = {
   Listing: { server: GameServer; listingId: string };
-  ItemListings: { server: GameServer; itemId: number };
+  ItemListings: { server: GameServer; itemId: number; refine?: number };
   PriceHistory: { server: GameServer; itemId: number; refine?: number; hasCards?: boolean };
-  Deals: undefined;
 };
 
-export const marketScreens = <></>;
+export const marketScreens = (
+  <>
+    <Stack.Screen name="Listing" component={ListingScreen} />
+    <Stack.Screen name="ItemListings" component={ItemListingsScreen} />
+    <Stack.Screen name="PriceHistory" component={PriceHistoryScreen} />
+  </>
+);
 
-export const MARKET_PATHS: ScreenPaths = {};
+export const MARKET_PATHS: ScreenPaths = {
+  Listing: 'market/:server/listings/:listingId',
+  ItemListings: { path: 'market/:server/items/:itemId', parse: { itemId: Number, refine: Number } },
+  PriceHistory: {
+    path: 'market/:server/items/:itemId/history',
+    parse: { itemId: Number, refine: Number, hasCards: (value) => value === 'true' },
+  },
+};

@@ -35,13 +35,19 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+  title?: string;
+}
+
+export function ErrorState({ error, onRetry, title }: ErrorStateProps) {
   const isOffline = hasErrorCode(error, 'network');
   return (
     <View role="alert" className="grow">
       <EmptyState
         icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
-        title={t(isOffline ? 'errors.offlineTitle' : 'errors.title')}
+        title={title ?? t(isOffline ? 'errors.offlineTitle' : 'errors.title')}
         message={getErrorMessage(error)}
         action={{ label: t('common.retry'), onPress: onRetry }}
       />

@@ -8,19 +8,25 @@ import { ErrorState } from '@/components/ui/EmptyState';
 import { OfflineChip } from '@/components/ui/OfflineChip';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
-import { getErrorMessage } from '@/lib/api/errors';
+import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import { flattenPages, type Page } from '@/lib/api/paging';
 import { t } from '@/lib/i18n';
 
 const FIRST_AD_INDEX = 2;
 const AD_INTERVAL = 15;
 
-interface PagedListProps<Item> extends Pick<FlatListProps<Item>, 'onScroll' | 'onScrollBeginDrag'> {
+interface PagedListProps<Item> extends Pick<
+  FlatListProps<Item>,
+  'onScroll' | 'onTouchStart' | 'onTouchEnd' | 'onTouchCancel'
+> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
   /** `getKey` and `renderRow` must be stable, or every row renders again with the screen. */
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
   emptyState: ReactElement;
+  /** Rows that stay up while `query` has no data of its own. */
+  fallbackData?: InfiniteData<Page<Item>>;
+  errorTitle?: string;
   header?: ReactNode;
   skeletonRow?: ReactNode;
   hasAds?: boolean;
@@ -37,6 +43,8 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
     getKey,
     renderRow,
     emptyState,
+    fallbackData,
+    errorTitle,
     header,
     skeletonRow,
     hasAds,
@@ -44,7 +52,10 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
     onRefresh = query.refetch,
     ...listProps
   } = props;
-  const items = useMemo(() => flattenPages(query.data, getKey), [query.data, getKey]);
+  const data = query.data ?? fallbackData;
+  const items = useMemo(() => flattenPages(data, getKey), [data, getKey]);
+  const hasFailedRefresh =
+    query.isError && !query.isFetchNextPageError && !hasErrorCode(query.error, 'timeout');
   const refreshControl = useRefreshControl(onRefresh);
 
   const renderItem = useCallback<ListRenderItem<Item>>(
@@ -59,7 +70,8 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
 
   function renderWithoutRows(): ReactElement {
     if (query.data) return emptyState;
-    if (query.isError) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+    if (query.isError)
+      return <ErrorState title={errorTitle} error={query.error} onRetry={() => query.refetch()} />;
     return <Skeleton count={6}>{skeletonRow}</Skeleton>;
   }
 
@@ -77,7 +89,7 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
       renderItem={renderItem}
       ListHeaderComponent={
         <View className="gap-2 pb-2">
-          {query.data && <OfflineChip hasFailedRefresh={query.isRefetchError} />}
+          {data && <OfflineChip hasFailedRefresh={hasFailedRefresh} />}
           {header}
         </View>
       }

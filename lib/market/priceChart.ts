@@ -68,3 +68,15 @@ export function createAreaPath(positions: (Position | null)[], baselineY: number
     .map((run) => `M${joinPositions(run)}V${baselineY}H${run[0]?.x.toFixed(1)}Z`)
     .join('');
 }
+
+/** Places `price` on a scale from 0 (`min`) through 0.5 (`median`) to 1 (`max`). */
+export function getScaleFraction(
+  price: number,
+  { min, median, max }: Schemas['PriceRange'],
+): number {
+  if (price === median) return 0.5;
+  if (price <= min) return 0;
+  if (price >= max) return 1;
+  const halfRange = price < median ? median - min : max - median;
+  return 0.5 + (price - median) / halfRange / 2;
+}

@@ -1,9 +1,10 @@
 import type { Schemas } from '@/lib/api/client';
 import { t } from '@/lib/i18n';
 import { formatPrice } from '@/lib/numberFormat';
+import { countCharacters } from '@/lib/text';
 
 export const MAX_REFINE = 20;
-export const MAX_SEARCH_LENGTH = 100;
+const MAX_SEARCH_LENGTH = 100;
 
 export type ItemCategory = Schemas['ItemCategory'];
 export type ListingSort = Schemas['ListingSort'];
@@ -47,4 +48,9 @@ export function listActiveFilters(filters: SearchFilters): ActiveFilter[] {
     addFilter(label, { maxPrice: undefined });
   }
   return activeFilters;
+}
+
+export function getSearchTextError(text: string): string | undefined {
+  if (countCharacters(text) <= MAX_SEARCH_LENGTH) return undefined;
+  return t('market.queryTooLong', { count: MAX_SEARCH_LENGTH });
 }
