@@ -3,7 +3,7 @@ from sqlalchemy import and_, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.market.field_types import ExternalId, Percent
-from stallwatch.market.listing_rows import build_listing_row, select_listing_rows
+from stallwatch.market.listing_rows import build_listing_rows, select_listing_rows
 from stallwatch.market.models import Deal, Listing
 from stallwatch.market.schemas import DealParameters, ListingRow
 from stallwatch.pagination import decode_cursor, split_page
@@ -26,7 +26,7 @@ async def fetch_deal_page(session: AsyncSession, *, parameters: DealParameters) 
         last_key = decode_cursor(parameters.cursor, _SORT_KEY)
         statement = statement.where(tuple_(Deal.discount_percent, Deal.listing_id) < last_key)
     deals, next_cursor = split_page(
-        [build_listing_row(row) for row in await session.execute(statement)],
+        build_listing_rows((await session.execute(statement)).all()),
         limit=parameters.limit,
         get_sort_key=lambda deal: (deal.discount_percent, deal.id),
     )

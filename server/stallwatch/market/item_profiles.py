@@ -4,7 +4,7 @@ from collections.abc import Collection
 from functools import lru_cache
 from typing import NamedTuple
 
-from sqlalchemy import func, select
+from sqlalchemy import any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.catalog.classification import (
@@ -15,11 +15,20 @@ from stallwatch.catalog.classification import (
 )
 from stallwatch.catalog.models import Item, ItemCategory
 from stallwatch.game_server import GameServer
-from stallwatch.market.bulk_sql import build_any_condition
 from stallwatch.market.models import SearchName
 from stallwatch.normalization import normalize_text
 
 _CARD_SUFFIXES = ("card", "카드")
+_SELECT_CATALOG_PROFILES = select(Item.id, Item.name, Item.category, Item.icon, Item.slots).where(
+    Item.id == any_(bindparam("item_ids"))
+)
+_SELECT_LISTED_NAMES = (
+    select(SearchName.item_id, func.min(SearchName.display_name))
+    .where(
+        SearchName.server == bindparam("server"), SearchName.item_id == any_(bindparam("item_ids"))
+    )
+    .group_by(SearchName.item_id)
+)
 
 
 class ItemProfile(NamedTuple):
@@ -40,11 +49,7 @@ def format_unknown_name(item_id: int | None) -> str:
 async def fetch_catalog_profiles(
     session: AsyncSession, item_ids: Collection[int]
 ) -> dict[int, ItemProfile]:
-    rows = await session.execute(
-        select(Item.id, Item.name, Item.category, Item.icon, Item.slots).where(
-            build_any_condition(Item.id, item_ids)
-        )
-    )
+    rows = await session.execute(_SELECT_CATALOG_PROFILES, {"item_ids": list(item_ids)})
     return {
         item_id: ItemProfile(name, category, icon, slots)
         for item_id, name, category, icon, slots in rows
@@ -72,13 +77,8 @@ async def fetch_item_profiles(
     """Return a profile for every id. An item outside the catalog is named by its listings."""
     profiles = await fetch_catalog_profiles(session, item_ids)
     if unknown_ids := set(item_ids) - profiles.keys():
-        rows = await session.execute(
-            select(SearchName.item_id, func.min(SearchName.display_name))
-            .where(
-                SearchName.server == server, build_any_condition(SearchName.item_id, unknown_ids)
-            )
-            .group_by(SearchName.item_id)
-        )
+        values = {"server": server, "item_ids": list(unknown_ids)}
+        rows = await session.execute(_SELECT_LISTED_NAMES, values)
         listed_names = dict(rows.all())
         for item_id in unknown_ids:
             name = listed_names.get(item_id) or format_unknown_name(item_id)

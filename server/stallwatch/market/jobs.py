@@ -21,10 +21,11 @@ async def expire_listings(context: JobContext) -> None:
 
 
 async def update_price_points(context: JobContext) -> None:
-    today = get_market_date(context.settings.market_time_zone)
+    time_zone = context.settings.market_time_zone
+    today = get_market_date(time_zone)
     for server in GameServer:
         async with context.session_factory.begin() as session:
-            if await finalize_past_days(session, server=server, today=today):
+            if await finalize_past_days(session, server=server, time_zone=time_zone):
                 await refresh_all_baselines(session, server=server, today=today)
     async with context.session_factory.begin() as session:
         await update_queued_price_points(session, today=today)

@@ -7,7 +7,7 @@ from stallwatch.catalog.models import Item, ItemCategory
 from stallwatch.errors import NotFoundError
 from stallwatch.game_server import GameServer
 from stallwatch.market import pricing
-from stallwatch.market.listing_rows import build_listing_row, select_listing_rows
+from stallwatch.market.listing_rows import build_listing_rows, select_listing_rows
 from stallwatch.market.live_prices import fetch_live_prices
 from stallwatch.market.models import Listing
 from stallwatch.market.schemas import (
@@ -57,7 +57,7 @@ async def fetch_stall_page(
     statement = statement.order_by(Listing.price, Listing.id).limit(parameters.limit + 1)
     rows = await session.execute(statement, {"server": parameters.server})
     listings, next_cursor = split_page(
-        [build_listing_row(row) for row in rows],
+        build_listing_rows(rows.all()),
         limit=parameters.limit,
         get_sort_key=lambda row: (row.price, row.id),
     )
@@ -66,10 +66,10 @@ async def fetch_stall_page(
 
 async def _fetch_listing(session: AsyncSession, server: GameServer, listing_id: str) -> ListingRow:
     result = await session.execute(_SELECT_LISTING, {"server": server, "listing_id": listing_id})
-    row = result.one_or_none()
-    if row is None:
+    listings = build_listing_rows(result.all())
+    if not listings:
         raise NotFoundError(f"Server {server} has no listing with this id")
-    return build_listing_row(row)
+    return listings[0]
 
 
 def _build_same_stall_condition(listing: ListingRow) -> ColumnElement[bool]:

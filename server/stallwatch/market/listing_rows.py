@@ -1,5 +1,6 @@
 """The columns that every list of listings selects, and their conversion to a response."""
 
+from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import Row, Select, select
@@ -24,8 +25,12 @@ def select_listing_rows() -> Select[*tuple[Any, ...]]:
     )
 
 
-def build_listing_row(row: Row[*tuple[Any, ...]]) -> ListingRow:
-    values = dict(zip(row._fields, row, strict=True))
+def build_listing_rows(rows: Sequence[Row[*tuple[Any, ...]]]) -> list[ListingRow]:
+    column_names = rows[0]._fields if rows else ()
+    return [_build_listing_row(dict(zip(column_names, row, strict=True))) for row in rows]
+
+
+def _build_listing_row(values: dict[str, Any]) -> ListingRow:
     deal_percent = pricing.compute_deal_percent(
         price=values["price"],
         has_cards=values["has_cards"],
@@ -34,4 +39,4 @@ def build_listing_row(row: Row[*tuple[Any, ...]]) -> ListingRow:
     )
     values["discount_percent"] = None if values["sold_out"] else deal_percent
     values["is_outlier"] = pricing.is_outlier(values["price"], values["live_median"])
-    return ListingRow.model_validate(values)
+    return ListingRow.model_validate(values, by_alias=False, by_name=True)

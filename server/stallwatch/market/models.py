@@ -128,6 +128,8 @@ class SearchName(Base):
     __tablename__ = "search_names"
     __table_args__ = (
         Index(None, "server", "item_id"),
+        # Without a pending list, which every search would have to scan.
+        Index(None, "ngrams", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
         {"postgresql_with": EAGER_AUTOVACUUM},
     )
 
@@ -138,6 +140,8 @@ class SearchName(Base):
     item_id: Mapped[int | None]
     normalized_name: Mapped[str]
     display_name: Mapped[str]
+    # Each character and each pair of adjacent characters of `normalized_name`.
+    ngrams: Mapped[list[str]] = mapped_column(ARRAY(Text(collation="C")))
 
 
 class SearchEntry(Base):

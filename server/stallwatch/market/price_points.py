@@ -3,10 +3,12 @@
 from collections import defaultdict
 from collections.abc import Collection
 from datetime import date, timedelta
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import and_, delete, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from stallwatch.clock import get_current_time
 from stallwatch.game_server import GameServer
 from stallwatch.market import pricing
 from stallwatch.market.bulk_sql import build_any_condition, synchronize_rows
@@ -14,6 +16,8 @@ from stallwatch.market.models import DailyPrice, Listing, PricePoint, PricePoint
 from stallwatch.market.write_lock import lock_market
 
 PRICE_POINT_RETENTION = timedelta(days=90)
+# A host whose clock is behind still records prices for a day that has ended here.
+MAX_CLOCK_SKEW = timedelta(minutes=1)
 
 
 async def update_queued_price_points(session: AsyncSession, *, today: date) -> None:
@@ -28,9 +32,12 @@ async def update_queued_price_points(session: AsyncSession, *, today: date) -> N
         await _write_price_points(session, server, today, queued_ids)
 
 
-async def finalize_past_days(session: AsyncSession, *, server: GameServer, today: date) -> bool:
-    """Write the final points of days before `today`. Return whether there were such days."""
-    is_past = and_(DailyPrice.server == server, DailyPrice.date < today)
+async def finalize_past_days(
+    session: AsyncSession, *, server: GameServer, time_zone: ZoneInfo
+) -> bool:
+    """Write the final points of the days that have ended. Return whether there were such days."""
+    first_open_day = (get_current_time() - MAX_CLOCK_SKEW).astimezone(time_zone).date()
+    is_past = and_(DailyPrice.server == server, DailyPrice.date < first_open_day)
     if await session.scalar(select(DailyPrice.date).where(is_past).limit(1)) is None:
         return False
     # An ingest that began before midnight may still be adding prices to the past day.

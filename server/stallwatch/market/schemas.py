@@ -154,8 +154,8 @@ class ListedItem(MarketItem):
 
 
 class SourceState(ApiModel):
-    last_success_at: datetime | None = None
-    failing_since: datetime | None = None
+    last_success_at: datetime | None
+    failing_since: datetime | None
 
 
 class ListingSearchPage(Page[ListingRow]):

@@ -11,8 +11,9 @@ from stallwatch.catalog.models import ItemCategory
 from stallwatch.game_server import GameServer
 from stallwatch.market.field_types import ExternalId, Price
 from stallwatch.market.item_profiles import fetch_item_profiles
-from stallwatch.market.listing_rows import build_listing_row
+from stallwatch.market.listing_rows import build_listing_rows
 from stallwatch.market.matching import ParsedQuery, parse_query
+from stallwatch.market.name_lookup import bind_keyword
 from stallwatch.market.schemas import (
     ListedItem,
     ListingSearchPage,
@@ -20,10 +21,10 @@ from stallwatch.market.schemas import (
     ListingSort,
     MatchCountParameters,
     PriceSummary,
+    SourceState,
 )
 from stallwatch.market.search_demand import request_crawl
 from stallwatch.market.search_statements import build_count_statement, build_search_statement
-from stallwatch.market.source_status import fetch_source_state
 from stallwatch.market.suggestions import find_spelling_correction
 from stallwatch.normalization import normalize_text
 from stallwatch.pagination import Timestamp, decode_cursor, split_page
@@ -48,7 +49,7 @@ async def search_listings(
     rows = (await session.execute(statement, values)).all()
     summary = rows[0]._asdict()
     listings, next_cursor = split_page(
-        [build_listing_row(row) for row in rows] if summary["id"] else [],
+        build_listing_rows(rows) if summary["id"] else [],
         limit=parameters.limit,
         get_sort_key=lambda listing: (
             listing.price if parameters.sort is ListingSort.PRICE else listing.first_seen_at,
@@ -70,7 +71,7 @@ async def search_listings(
         matched_items=await _fetch_matched_items(session, server, summary),
         matched_item_count=summary.get("matched_item_count", 0),
         did_you_mean=did_you_mean,
-        source=await fetch_source_state(session, server=server),
+        source=SourceState.model_validate(summary),
         is_crawl_pending=await request_crawl(
             session,
             settings=settings,
@@ -86,10 +87,10 @@ def _build_search_filters(
 ) -> dict[str, Any]:
     card = normalize_text(parameters.card)
     filters: dict[str, Any] = {
-        "keyword": query.keyword,
+        **bind_keyword("keyword", query.keyword),
+        **bind_keyword("enchant", normalize_text(parameters.enchant)),
         "refine": query.refine,
         "slots": query.slots,
-        "enchant": normalize_text(parameters.enchant),
         "category": parameters.category,
         "item_id": parameters.item_id,
         "min_refine": parameters.min_refine,
@@ -97,7 +98,7 @@ def _build_search_filters(
         "min_price": parameters.min_price,
         "max_price": parameters.max_price,
     }
-    filters |= {"card_id": int(card)} if _CARD_ID.fullmatch(card) else {"card": card}
+    filters |= {"card_id": int(card)} if _CARD_ID.fullmatch(card) else bind_keyword("card", card)
     if parameters.cursor:
         key_type: TypeAdapter[Any] = (
             PRICE_SORT_KEY if parameters.sort is ListingSort.PRICE else _NEWEST_SORT_KEY
@@ -107,7 +108,7 @@ def _build_search_filters(
 
 
 def _remove_unset(filters: dict[str, Any]) -> dict[str, Any]:
-    return {name: value for name, value in filters.items() if value not in (None, "")}
+    return {name: value for name, value in filters.items() if value is not None}
 
 
 async def _fetch_matched_items(
@@ -127,7 +128,7 @@ async def count_rule_matches(session: AsyncSession, *, rule: MatchCountParameter
     query = parse_query(rule.keyword)
     filters = _remove_unset(
         {
-            "keyword": None if rule.item_id else query.keyword,
+            **bind_keyword("keyword", "" if rule.item_id else query.keyword),
             "item_id": rule.item_id,
             "category": ItemCategory.COSTUME if rule.is_costume_only else None,
             "min_refine": max(rule.min_refine or 0, query.refine or 0) or None,

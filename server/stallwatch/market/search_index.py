@@ -11,6 +11,7 @@ from stallwatch.market.bulk_sql import build_any_condition, insert_rows
 from stallwatch.market.hashing import hash_to_int64
 from stallwatch.market.matching import ListingName, iterate_listing_names
 from stallwatch.market.models import ListingValues, SearchEntry, SearchName
+from stallwatch.market.name_lookup import list_name_ngrams
 from stallwatch.market.write_lock import lock_market
 from stallwatch.normalization import normalize_text
 
@@ -49,7 +50,13 @@ async def index_listings(
 def _build_name_row(server: GameServer, name: ListingName) -> dict[str, Any]:
     normalized_name = normalize_text(name.display_name)
     name_id = hash_to_int64(f"{server}:{name.role}:{name.item_id}:{normalized_name}")
-    return {"id": name_id, "server": server, "normalized_name": normalized_name, **name._asdict()}
+    return {
+        "id": name_id,
+        "server": server,
+        "normalized_name": normalized_name,
+        "ngrams": list_name_ngrams(normalized_name),
+        **name._asdict(),
+    }
 
 
 async def unindex_listings(

@@ -11,21 +11,30 @@ from sqlalchemy import (
     CTE,
     BigInteger,
     ColumnElement,
+    Integer,
     Select,
     and_,
     any_,
     bindparam,
-    exists,
     false,
     func,
     select,
     true,
 )
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 
 from stallwatch.market.baselines import build_baseline_join
 from stallwatch.market.listing_rows import select_listing_rows
-from stallwatch.market.models import Listing, NameRole, PriceBaseline, SearchEntry, SearchName
+from stallwatch.market.models import (
+    Listing,
+    NameRole,
+    PriceBaseline,
+    SearchEntry,
+    SearchName,
+    SourceStatus,
+)
+from stallwatch.market.name_lookup import build_contains_condition
 from stallwatch.market.schemas import ListingSort
 
 MAX_MATCHED_ITEMS = 8
@@ -33,17 +42,19 @@ MAX_MATCHED_ITEMS = 8
 AnySelect = Select[*tuple[Any, ...]]
 
 
-def _build_contains_condition(parameter_name: str) -> ColumnElement[bool]:
-    return func.strpos(SearchName.normalized_name, bindparam(parameter_name)) > 0
-
-
 # The first of these that a search uses selects the entries; the others narrow the result.
 NAME_FILTERS = {
-    "keyword": _build_contains_condition("keyword"),
+    "keyword": build_contains_condition("keyword"),
     "card_id": and_(SearchName.role == NameRole.CARD, SearchName.item_id == bindparam("card_id")),
-    "card": and_(SearchName.role == NameRole.CARD, _build_contains_condition("card")),
-    "enchant": and_(SearchName.role == NameRole.ENCHANT, _build_contains_condition("enchant")),
+    "card": and_(SearchName.role == NameRole.CARD, build_contains_condition("card")),
+    "enchant": and_(SearchName.role == NameRole.ENCHANT, build_contains_condition("enchant")),
 }
+# The SQL form of `compute_discount_percent`: null for a listing that can have no discount.
+_DISCOUNTED_PRICE_TIMES_100 = (
+    select(PriceBaseline.reference_price * (100 - bindparam("min_discount_percent", type_=Integer)))
+    .where(build_baseline_join(SearchEntry), PriceBaseline.has_cards == false())
+    .scalar_subquery()
+)
 _ENTRY_FILTERS = {
     "item_id": SearchEntry.item_id == bindparam("item_id"),
     "category": SearchEntry.category == bindparam("category"),
@@ -53,13 +64,7 @@ _ENTRY_FILTERS = {
     "slots": SearchEntry.slots == bindparam("slots"),
     "min_price": SearchEntry.price >= bindparam("min_price"),
     "max_price": SearchEntry.price <= bindparam("max_price"),
-    # The SQL form of `compute_discount_percent(...) >= min_discount_percent`.
-    "min_discount_percent": exists().where(
-        build_baseline_join(SearchEntry),
-        PriceBaseline.has_cards == false(),
-        (PriceBaseline.reference_price - SearchEntry.price) * 100
-        >= PriceBaseline.reference_price * bindparam("min_discount_percent"),
-    ),
+    "min_discount_percent": SearchEntry.price * 100 <= _DISCOUNTED_PRICE_TIMES_100,
 }
 
 
@@ -121,21 +126,21 @@ def build_search_statement(filter_names: frozenset[str], sort: ListingSort) -> A
 
 
 def _select_summary(matches: CTE) -> AnySelect:
-    totals = select(
-        func.count().label("match_count"),
-        func.min(matches.c.price).label("min_price"),
-        func.max(matches.c.price).label("max_price"),
-    ).subquery("totals")
-    middle_prices = (
-        select(matches.c.price)
-        .order_by(matches.c.price)
-        .offset(func.greatest(totals.c.match_count - 1, 0) // 2)
-        .limit(2 - totals.c.match_count % 2)
-        .correlate(totals)
-        .subquery("middle_prices")
+    ordered_prices = select(matches.c.price).order_by(matches.c.price).scalar_subquery()
+    array = select(func.array(ordered_prices, type_=ARRAY(BigInteger)).label("prices"))
+    prices = array.cte("ordered").prefix_with("MATERIALIZED").c.prices
+    count = func.cardinality(prices, type_=Integer)
+    source = select(SourceStatus).where(SourceStatus.server == bindparam("server"))
+    return select(
+        count.label("match_count"),
+        prices[1].label("min_price"),
+        ((prices[(count + 1) // 2] + prices[count // 2 + 1]) // 2).label("median_price"),
+        prices[count].label("max_price"),
+        *(
+            source.with_only_columns(column).scalar_subquery().label(column.key)
+            for column in (SourceStatus.last_success_at, SourceStatus.failing_since)
+        ),
     )
-    median = select(func.floor(func.avg(middle_prices.c.price)).cast(BigInteger))
-    return select(totals, median.scalar_subquery().label("median_price"))
 
 
 def _select_item_counts(matches: CTE) -> list[ColumnElement[Any]]:

@@ -1,6 +1,6 @@
 """Whether a server's listings are current. The crawler and the ingest feed report here."""
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -8,11 +8,7 @@ from stallwatch.clock import get_current_time
 from stallwatch.game_server import GameServer
 from stallwatch.market.bulk_sql import upsert_rows
 from stallwatch.market.models import SearchEntry, SourceStatus
-from stallwatch.market.schemas import MarketStatus, SourceState
-
-_SELECT_STATE = select(SourceStatus.last_success_at, SourceStatus.failing_since).where(
-    SourceStatus.server == bindparam("server")
-)
+from stallwatch.market.schemas import MarketStatus
 
 
 async def record_source_success(session: AsyncSession, *, server: GameServer) -> None:
@@ -34,14 +30,14 @@ async def record_source_failure(session: AsyncSession, *, server: GameServer) ->
     )
 
 
-async def fetch_source_state(session: AsyncSession, *, server: GameServer) -> SourceState:
-    row = (await session.execute(_SELECT_STATE, {"server": server})).one_or_none()
-    return SourceState.model_validate(row._asdict()) if row else SourceState()
-
-
 async def fetch_market_status(session: AsyncSession, *, server: GameServer) -> MarketStatus:
     result = await session.execute(
         select(func.count()).where(SearchEntry.server == server, SearchEntry.is_primary)
     )
-    state = await fetch_source_state(session, server=server)
-    return MarketStatus(server=server, listing_count=result.scalar_one(), **dict(state))
+    status = await session.get(SourceStatus, server) or SourceStatus()
+    return MarketStatus(
+        server=server,
+        listing_count=result.scalar_one(),
+        last_success_at=status.last_success_at,
+        failing_since=status.failing_since,
+    )

@@ -5,7 +5,7 @@ from difflib import SequenceMatcher
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Integer, Select, bindparam, exists, false, func, select, union_all
+from sqlalchemy import Integer, Select, bindparam, exists, false, func, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.catalog.classification import ENCHANT_SUBTYPE
@@ -15,6 +15,7 @@ from stallwatch.market.item_profiles import fetch_catalog_profiles, infer_profil
 from stallwatch.market.live_prices import fetch_item_offers
 from stallwatch.market.matching import parse_query
 from stallwatch.market.models import NameRole, SearchEntry, SearchName
+from stallwatch.market.name_lookup import bind_keyword, build_contains_condition, list_bigrams
 from stallwatch.market.schemas import ItemSuggestionParameters, ListedItem
 
 MIN_CORRECTABLE_LENGTH = 3
@@ -45,7 +46,7 @@ def _build_suggestion_statement(*, has_category: bool) -> Select[*tuple[Any, ...
     ).where(
         SearchName.server == bindparam("server"),
         SearchName.role == NameRole.ITEM,
-        func.strpos(SearchName.normalized_name, keyword) > 0,
+        build_contains_condition("keyword"),
         is_live,
     )
     names = union_all(catalog_names, listed_names).subquery()
@@ -73,7 +74,8 @@ async def suggest_items(
     server, category = parameters.server, parameters.category
     result = await session.execute(
         _build_suggestion_statement(has_category=category is not None),
-        {"server": server, "keyword": keyword, "category": category, "row_limit": parameters.limit},
+        bind_keyword("keyword", keyword)
+        | {"server": server, "category": category, "row_limit": parameters.limit},
     )
     names: dict[int, str] = dict(result.all())
     catalog_profiles = await fetch_catalog_profiles(session, names)
@@ -91,23 +93,23 @@ async def suggest_items(
 @cache
 def _build_correction_statement() -> Select[str, str]:
     """Select the names that share the most bigrams with a keyword, unless a name contains it."""
-    names = (
-        union_all(
-            select(Item.name, Item.normalized_name),
-            select(SearchName.display_name, SearchName.normalized_name).where(
-                SearchName.server == bindparam("server")
-            ),
-        )
-        .cte("names")
-        .prefix_with("NOT MATERIALIZED")
+    is_server = SearchName.server == bindparam("server")
+    is_known = or_(
+        exists().where(func.strpos(Item.normalized_name, bindparam("keyword")) > 0),
+        select(func.count()).where(is_server, build_contains_condition("keyword")).scalar_subquery()
+        > 0,
     )
+    names = union_all(
+        select(Item.name, Item.normalized_name),
+        select(SearchName.display_name, SearchName.normalized_name).where(
+            is_server, SearchName.ngrams.overlap(bindparam("keyword_ngrams"))
+        ),
+    ).subquery()
     bigram_tests = [
         (func.strpos(names.c.normalized_name, bindparam(f"bigram_{index}")) > 0).cast(Integer)
         for index in range(BIGRAM_COUNT)
     ]
     shared_count = sum(bigram_tests[1:], start=bigram_tests[0])
-    other_names = names.alias()
-    is_known = exists().where(func.strpos(other_names.c.normalized_name, bindparam("keyword")) > 0)
     return (
         select(names.c.name, names.c.normalized_name)
         .where(~is_known, shared_count > 0)
@@ -123,11 +125,11 @@ async def find_spelling_correction(
     if len(keyword) < MIN_CORRECTABLE_LENGTH:
         return None
     # Evenly spaced bigrams: a short keyword repeats some, and a long one skips some.
-    offsets = (index * (len(keyword) - 2) // (BIGRAM_COUNT - 1) for index in range(BIGRAM_COUNT))
-    bigrams = {f"bigram_{index}": keyword[start : start + 2] for index, start in enumerate(offsets)}
-    candidates = await session.execute(
-        _build_correction_statement(), bigrams | {"server": server, "keyword": keyword}
-    )
+    values = bind_keyword("keyword", keyword) | {"server": server}
+    bigrams = list_bigrams(keyword)
+    for index in range(BIGRAM_COUNT):
+        values[f"bigram_{index}"] = bigrams[index * (len(bigrams) - 1) // (BIGRAM_COUNT - 1)]
+    candidates = await session.execute(_build_correction_statement(), values)
     similarities = {
         name: _compute_similarity(keyword, normalized_name) for name, normalized_name in candidates
     }

@@ -81,6 +81,18 @@ async def test_unchanged_listing_counts_on_each_market_day(session, clock, get_p
     assert [point["date"] for point in await get_points()] == ["2026-12-07", "2026-12-08"]
 
 
+async def test_late_clock_does_not_replace_point_of_ended_day(session, clock, get_points):
+    clock.shift(timedelta(hours=11, minutes=59, seconds=50))
+    await create_listing(session)
+    clock.shift(timedelta(seconds=15))
+    await get_points()
+    clock.shift(timedelta(seconds=-10))
+    await create_listing(session)
+    clock.shift(timedelta(minutes=5))
+
+    assert [point["count"] for point in await get_points()] == [2]
+
+
 async def test_sold_out_listing_still_counts_that_day(session, clock, job_context, get_points):
     await create_listing(session, price=100)
     clock.shift(timedelta(hours=1))

@@ -55,6 +55,8 @@ async def test_listing_with_several_matching_names_counts_once(session, get_json
         ("Angel's Kiss", "angel’s"),
         ("100% Juice", "0%"),
         ("포링 카드", "포링"),
+        ("포링 카드", "링"),
+        ('A "{b}", c', '"{b}",'),
         ("포링 카드", "\u1111\u1169\u1105\u1175\u11bc"),
     ],
 )
@@ -69,6 +71,12 @@ async def test_treats_sql_characters_literally(session, search_ids, query):
     await create_listing(session)
 
     assert await search_ids(q=query) == []
+
+
+async def test_scattered_character_pairs_do_not_match(session, search_ids):
+    await create_listing(session, item_name="abxbc")
+
+    assert await search_ids(q="abc") == []
 
 
 async def test_keyword_does_not_span_two_names(session, search_ids):
