@@ -463,12 +463,21 @@ def upgrade() -> None:
         sa.Column("item_id", sa.Integer(), nullable=True),
         sa.Column("normalized_name", sa.Text(), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("ngrams", postgresql.ARRAY(sa.Text(collation="C")), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_search_names")),
         postgresql_with={
             "autovacuum_vacuum_scale_factor": 0.01,
             "autovacuum_vacuum_insert_scale_factor": 0.01,
             "autovacuum_analyze_scale_factor": 0.02,
         },
+    )
+    op.create_index(
+        op.f("ix_search_names_ngrams"),
+        "search_names",
+        ["ngrams"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_index(
         op.f("ix_search_names_server_item_id"), "search_names", ["server", "item_id"], unique=False
