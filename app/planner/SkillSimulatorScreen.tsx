@@ -22,7 +22,7 @@ function createDraft(trees: SkillTree[], save: SkillBuild | null): BuildDraft | 
   if (!tree) return undefined;
   if (!save) return { tree, build: createEmptyBuild(tree), save: null };
   const build = fitBuildToTree(tree, save);
-  const savedBuild = { ...build, skills: save.skills };
+  const savedBuild = { ...save, firstJobLevel: build.firstJobLevel };
   return { tree, build, save: { id: save.id, name: save.name, build: savedBuild } };
 }
 

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
 
 import { setLocale } from '@/lib/i18n';
 import { useConfirmationStore } from '@/stores/confirmation';
@@ -24,6 +25,9 @@ jest.mock(
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 // The app loads fonts before its first screen. Unloaded, each icon would update after its test.
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
+
+// A file's first render loads React Native's modules lazily, which outlasts the default of 1 s.
+configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
   useConfirmationStore.setState(useConfirmationStore.getInitialState());

@@ -165,7 +165,7 @@ it('saves a new build under a name', async () => {
 
   await press('Save');
 
-  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
   expect(await listGuestBuilds()).toMatchObject([
     { name: 'Basher', job: 'Swordman', skills: [{ skillId: 5, level: 1 }] },
   ]);
