@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 
 import { setLocale } from '@/lib/i18n';
+import { useDraftStore } from '@/stores/communityDrafts';
 import { useConfirmationStore } from '@/stores/confirmation';
 import { useConnectionStore } from '@/stores/connection';
 import { usePreferences } from '@/stores/preferences';
@@ -32,6 +33,7 @@ configure({ asyncUtilTimeout: 15_000 });
 beforeEach(async () => {
   useConfirmationStore.setState(useConfirmationStore.getInitialState());
   useConnectionStore.setState(useConnectionStore.getInitialState());
+  useDraftStore.setState(useDraftStore.getInitialState());
   usePreferences.setState(usePreferences.getInitialState());
   usePushPermissionStore.setState(usePushPermissionStore.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());

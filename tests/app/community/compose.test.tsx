@@ -1,0 +1,172 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { ComposeScreen } from '@/app/community/ComposeScreen';
+import type { FileUpload } from '@/lib/services/fileUploader';
+import { useDraftStore } from '@/stores/communityDrafts';
+import { useConnectionStore } from '@/stores/connection';
+import { sessionEndEmitter, useSessionStore } from '@/stores/session';
+import { buildAccount, buildPost } from '@/tests/support/community';
+import { createErrorReply, installFakeApi, type FakeApi } from '@/tests/support/fakeApi';
+import { renderScreen, TEST_USER_ID } from '@/tests/support/renderScreen';
+
+jest.mock('expo-image-picker');
+jest.useFakeTimers();
+
+const PHOTO = { uri: 'file:///a.png', mimeType: 'image/png', width: 4, height: 3, fileSize: 100 };
+const UPLOAD_REPLY = { status: 201, body: '{"id": "image-1", "width": 4, "height": 3}' };
+const uploadFile = jest.fn();
+let api: FakeApi;
+
+async function openCompose() {
+  const result = renderScreen(ComposeScreen, {
+    isSignedIn: true,
+    params: { board: 'free' },
+    services: { fileUploader: { uploadFile } },
+  });
+  await screen.findByLabelText('Title');
+  return result;
+}
+
+async function pressButton(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function sendFirstPost() {
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Hello');
+  await pressButton('Post');
+  await pressButton('Agree and post');
+}
+
+async function addPhotos(photoCount = 1) {
+  const assets = Array.from({ length: photoCount }, () => PHOTO);
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+  await pressButton('Add photos');
+}
+
+function listSentPosts() {
+  return api.requests.filter(({ route }) => route === 'POST /posts').map(({ body }) => body);
+}
+
+beforeEach(() => {
+  api = installFakeApi({ 'GET /me': buildAccount(), 'POST /posts': buildPost() });
+  uploadFile.mockReset().mockResolvedValue(UPLOAD_REPLY);
+});
+
+it('disables Post while offline', async () => {
+  useConnectionStore.setState({ hasNetwork: false });
+  await openCompose();
+
+  expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
+});
+
+it('shows the rules before the first post is sent', async () => {
+  await openCompose();
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Hello');
+
+  await pressButton('Post');
+
+  expect(screen.getByText('No spam or real-money trades')).toBeOnTheScreen();
+  expect(listSentPosts()).toEqual([]);
+});
+
+it('opens the sent post and deletes its draft', async () => {
+  const { navigations } = await openCompose();
+
+  await sendFirstPost();
+
+  await waitFor(() =>
+    expect(navigations).toEqual([{ name: 'PostDetail', params: { postId: 'post-1' } }]),
+  );
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
+it('says when to retry after the rate limit, and keeps the text', async () => {
+  api.routes['POST /posts'] = createErrorReply(429, 'rate_limited', { retryAfterSeconds: 240 });
+  await openCompose();
+
+  await sendFirstPost();
+
+  expect(await screen.findByText('Too many requests. Try again in 4 min.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Hello');
+});
+
+it('retries with the same idempotency key', async () => {
+  api.routes['POST /posts'] = createErrorReply(503, 'service_unavailable');
+  await openCompose();
+  await sendFirstPost();
+  await screen.findByText(/having trouble/);
+
+  await pressButton('Post');
+
+  await waitFor(() => expect(listSentPosts()).toHaveLength(2));
+  const [firstAttempt, secondAttempt] = listSentPosts();
+  expect(firstAttempt.idempotencyKey).toEqual(expect.any(String));
+  expect(secondAttempt.idempotencyKey).toBe(firstAttempt.idempotencyKey);
+});
+
+it("does not show one account's draft to another", async () => {
+  await openCompose();
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Private');
+
+  await act(async () => useSessionStore.setState({ session: { token: 'b', userId: 'other' } }));
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
+it.each([
+  ['signedOut', false],
+  ['deleted', false],
+  ['expired', true],
+] as const)('a session that ends as %s keeps its draft: %s', async (reason, isKept) => {
+  await openCompose();
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Private');
+
+  await act(async () => sessionEndEmitter.emit({ userId: TEST_USER_ID, reason }));
+
+  expect(JSON.stringify(useDraftStore.getState()).includes('Private')).toBe(isKept);
+});
+
+it('shows upload progress, and cannot post until the upload ends', async () => {
+  uploadFile.mockImplementation(({ onProgress }: FileUpload) => new Promise(() => onProgress(0.4)));
+  await openCompose();
+
+  await addPhotos();
+
+  expect(await screen.findByRole('progressbar', { value: { now: 40 } })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Uploading photos' })).toBeDisabled();
+});
+
+it('attaches a photo whose upload succeeds on retry', async () => {
+  uploadFile.mockRejectedValueOnce(new Error('connection lost'));
+  await openCompose();
+  await addPhotos();
+
+  await pressButton('Try again');
+  await sendFirstPost();
+
+  await waitFor(() => expect(listSentPosts()).toMatchObject([{ imageIds: ['image-1'] }]));
+});
+
+it('takes five photos of a larger selection', async () => {
+  uploadFile.mockReturnValue(new Promise(() => {}));
+  await openCompose();
+
+  await addPhotos(7);
+
+  expect(screen.getAllByRole('button', { name: /Remove photo/ })).toHaveLength(5);
+  expect(screen.getByText('A post holds up to 5 photos.')).toBeOnTheScreen();
+});
+
+it('takes out a photo that has expired on the server', async () => {
+  const fields = { 'imageIds.0': 'is not an unused upload' };
+  api.routes['POST /posts'] = createErrorReply(409, 'image_unavailable', { fields });
+  await openCompose();
+  await addPhotos();
+
+  await sendFirstPost();
+
+  expect(await screen.findByText(/Some photos had expired/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Remove photo 1' })).toBeNull();
+});
