@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, UniqueConstraint, text
 from sqlalchemy.dialects import postgresql
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -60,7 +60,7 @@ class Post(HideableContent, Base):
     suspect_name: Mapped[str | None]
     normalized_suspect_name: Mapped[str | None]
     suspect_skeleton: Mapped[str | None]
-    search_tokens: Mapped[list[str]] = mapped_column(postgresql.ARRAY(Text), deferred=True)
+    search_tokens: Mapped[list[int]] = mapped_column(postgresql.ARRAY(Integer), deferred=True)
     # Hidden by reports, and not yet reviewed by a moderator.
     is_under_review: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

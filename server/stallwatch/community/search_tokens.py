@@ -2,11 +2,13 @@
 
 A word in a spaced script is indexed by its prefixes, so "elu" finds "Elunium". Korean compounds
 and particles make word boundaries unreliable, so CJK text is indexed by character and by bigram.
+A token is stored as a 31-bit hash, which keeps rows small and the comparison fast.
 """
 
 import re
 import unicodedata
 from itertools import pairwise
+from zlib import crc32
 
 MAX_PREFIX_LENGTH = 12
 
@@ -24,7 +26,11 @@ def _list_bigrams(run: str) -> list[str]:
     return [first + second for first, second in pairwise(run)]
 
 
-def tokenize_document(text: str) -> list[str]:
+def _hash_tokens(tokens: set[str]) -> list[int]:
+    return sorted(crc32(token.encode()) >> 1 for token in tokens)
+
+
+def tokenize_document(text: str) -> list[int]:
     folded = _fold_text(text)
     tokens = {
         word[:length]
@@ -34,12 +40,12 @@ def tokenize_document(text: str) -> list[str]:
     # Bigrams span spaces, so a query without spaces finds the spaced spelling.
     for run in _CJK_RUN.findall(folded.replace(" ", "")):
         tokens.update(run, _list_bigrams(run))
-    return sorted(tokens)
+    return _hash_tokens(tokens)
 
 
-def tokenize_query(query: str) -> list[str]:
+def tokenize_query(query: str) -> list[int]:
     folded = _fold_text(query)
     tokens = {word[:MAX_PREFIX_LENGTH] for word in _WORD.findall(folded)}
     for run in _CJK_RUN.findall(folded):
         tokens.update(_list_bigrams(run) or [run])
-    return sorted(tokens)
+    return _hash_tokens(tokens)

@@ -2,6 +2,8 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from stallwatch.community import post_queries
+from stallwatch.community.models import Board
 from stallwatch.community.search_tokens import tokenize_document, tokenize_query
 from tests.factories.community import create_post, create_scam_post
 
@@ -38,6 +40,24 @@ async def test_query_without_match_finds_nothing(session, author, reader_client,
     await create_post(session, author, title="Cheap Elunium")
 
     assert await count_results(reader_client, query) == 0
+
+
+@pytest.mark.parametrize("dense_match_count", [2, 100])
+async def test_search_pages_newest_first_with_either_plan(
+    session, author, reader_client, monkeypatch, dense_match_count
+):
+    monkeypatch.setattr(post_queries, "DENSE_MATCH_COUNT", dense_match_count)
+    for title in ["Elunium 1", "Elunium 2", "Oridecon", "Elunium 3"]:
+        await create_post(session, author, title=title)
+    await create_post(session, author, title="Elunium tips", board=Board.TIPS)
+    parameters = {"q": "elunium", "board": "free", "limit": 2}
+
+    first_page = (await reader_client.get("/posts", params=parameters)).json()
+    parameters["cursor"] = first_page["nextCursor"]
+    second_page = (await reader_client.get("/posts", params=parameters)).json()
+
+    titles = [post["title"] for post in first_page["items"] + second_page["items"]]
+    assert titles == ["Elunium 3", "Elunium 2", "Elunium 1"]
 
 
 async def test_search_covers_the_suspect_name(session, author, reader_client):
