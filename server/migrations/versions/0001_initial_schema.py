@@ -752,7 +752,7 @@ def upgrade() -> None:
         sa.Column("suspect_name", sa.Text(), nullable=True),
         sa.Column("normalized_suspect_name", sa.Text(), nullable=True),
         sa.Column("suspect_skeleton", sa.Text(), nullable=True),
-        sa.Column("search_tokens", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("search_tokens", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.Column("is_under_review", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
