@@ -9,7 +9,7 @@ import os
 import secrets
 import signal
 import sys
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import AsyncExitStack, asynccontextmanager, suppress
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -66,9 +66,12 @@ def get_environment(ports: Ports) -> dict[str, str]:
 
 
 @asynccontextmanager
-async def run_process(*command: object) -> AsyncIterator[asyncio.subprocess.Process]:
+async def run_process(
+    *command: object, environment: Mapping[str, str] | None = None
+) -> AsyncIterator[asyncio.subprocess.Process]:
+    """Run `command` for the duration of the block. `environment` replaces this process's."""
     process = await asyncio.create_subprocess_exec(
-        *map(str, command), stdin=asyncio.subprocess.DEVNULL
+        *map(str, command), stdin=asyncio.subprocess.DEVNULL, env=environment
     )
     try:
         yield process

@@ -7,15 +7,14 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic.alias_generators import to_camel
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from stallwatch import health
 from stallwatch.account_deletion import routes as account_deletion_routes
 from stallwatch.accounts import routes as account_routes
 from stallwatch.alerts import routes as alert_routes
+from stallwatch.body_limits import BodyLimitMiddleware
 from stallwatch.catalog import routes as catalog_routes
 from stallwatch.community import routes as community_routes
-from stallwatch.database import open_database
 from stallwatch.error_handlers import ErrorResponse, add_error_handlers
 from stallwatch.log_config import configure_logging
 from stallwatch.market import routes as market_routes
@@ -24,8 +23,10 @@ from stallwatch.planner import routes as planner_routes
 from stallwatch.realtime import routes as realtime_routes
 from stallwatch.recruitment import routes as recruitment_routes
 from stallwatch.settings import Settings
+from stallwatch.supervised_database import SupervisedDatabase
 
-MAX_BODY_BYTES = 11 * 1024 * 1024
+# The app stops waiting for a response after the same time.
+STATEMENT_TIMEOUT_SECONDS = 10
 
 ROUTERS = [
     health.router,
@@ -44,9 +45,14 @@ ROUTERS = [
 
 @asynccontextmanager
 async def _connect_database(app: FastAPI) -> AsyncIterator[None]:
-    async with open_database(app.state.settings.database_url) as session_factory:
-        app.state.session_factory = session_factory
+    database = app.state.database = SupervisedDatabase(
+        app.state.settings.database_url, statement_timeout_seconds=STATEMENT_TIMEOUT_SECONDS
+    )
+    app.state.session_factory = database.session_factory
+    try:
         yield
+    finally:
+        await database.close()
 
 
 def create_unconfigured_app() -> FastAPI:
@@ -69,7 +75,7 @@ def create_unconfigured_app() -> FastAPI:
 def create_app(settings: Settings) -> FastAPI:
     app = create_unconfigured_app()
     app.state.settings = settings
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(BodyLimitMiddleware, settings=settings)
     if settings.cors_origins:
         app.add_middleware(
             CORSMiddleware,

@@ -3,11 +3,13 @@
 import asyncio
 import json
 import signal
+import socket
 import sys
 from contextlib import suppress
 from pathlib import Path
 from typing import Annotated, NoReturn
 
+import asyncpg
 import typer
 import uvicorn
 from pydantic import ValidationError
@@ -19,13 +21,14 @@ from stallwatch.catalog import commands as catalog_commands
 from stallwatch.catalog.seed_catalog import load_seed_catalog
 from stallwatch.crawler import commands as crawler_commands
 from stallwatch.crawler.sources import SourceSettingsError, validate_source_settings
-from stallwatch.database import create_engine, create_session_factory
+from stallwatch.database import DatabaseConnectionError, create_engine, create_session_factory
 from stallwatch.log_config import configure_logging
-from stallwatch.migration import upgrade_schema
+from stallwatch.migration import SchemaVersionError, require_current_schema, upgrade_schema
 from stallwatch.settings import DatabaseSettings, Settings
 from stallwatch.worker import run_worker
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
+MIGRATION_HINT = "Run `stallwatch migrate`."
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.add_typer(account_commands.cli)
@@ -43,6 +46,22 @@ async def migrate_database(database_url: str) -> None:
         await engine.dispose()
 
 
+async def _check_database(database_url: str) -> None:
+    engine = create_engine(database_url)
+    try:
+        await require_current_schema(engine)
+    finally:
+        await engine.dispose()
+
+
+def _check_address(host: str, port: int) -> None:
+    family = socket.AF_INET6 if ":" in host else socket.AF_INET
+    try:
+        socket.create_server((host, port), family=family).close()
+    except OSError as error:
+        _exit_with_message(f"Cannot listen on --host {host} --port {port}: {error.strerror}")
+
+
 @cli.command()
 def migrate() -> None:
     """Upgrade the schema, and load the starter catalog unless a full one was imported."""
@@ -57,7 +76,10 @@ def serve(
     workers: Annotated[int, typer.Option(min=1)] = 1,
 ) -> None:
     """Serve the HTTP and WebSocket API."""
-    trusted_proxies = Settings().trusted_proxies
+    settings = Settings()
+    _check_address(host, port)
+    asyncio.run(_check_database(settings.database_url))
+    trusted_proxies = [str(network) for network in settings.trusted_proxies]
     uvicorn.run(
         "stallwatch.api:create_app_from_environment",
         factory=True,
@@ -79,6 +101,7 @@ def worker() -> None:
     """Run the crawl, matching, push and cleanup jobs."""
     settings = Settings()
     validate_source_settings(settings)
+    asyncio.run(_check_database(settings.database_url))
     signal.signal(signal.SIGTERM, lambda *_: signal.raise_signal(signal.SIGINT))
     with suppress(KeyboardInterrupt):
         asyncio.run(run_worker(settings))
@@ -95,14 +118,14 @@ def export_openapi(output: Path | None = None) -> None:
 
 
 def _exit_with_message(message: str) -> NoReturn:
-    typer.echo(message, err=True)
+    typer.echo(message.partition("\n")[0], err=True)
     sys.exit(1)
 
 
-def main() -> None:
-    configure_logging()
+def run_command(arguments: list[str]) -> None:
+    """Run a command, and report a failure that the operator can correct in one line."""
     try:
-        cli()
+        cli(arguments)
     except ValidationError as error:
         if error.title not in (Settings.__name__, DatabaseSettings.__name__):
             raise
@@ -110,7 +133,18 @@ def main() -> None:
         _exit_with_message(f"Invalid environment variables. {'; '.join(problems)}")
     except SourceSettingsError as error:
         _exit_with_message(f"Invalid environment variables. {error}")
+    except DatabaseConnectionError as error:
+        _exit_with_message(f"Cannot connect to DATABASE_URL: {error}")
+    except SchemaVersionError as error:
+        _exit_with_message(f"{error} {MIGRATION_HINT}")
     except DBAPIError as error:
+        if getattr(error.orig, "sqlstate", None) == asyncpg.UndefinedTableError.sqlstate:
+            _exit_with_message(f"The database lacks a table. {MIGRATION_HINT}")
         _exit_with_message(f"The database at DATABASE_URL reported: {error.orig}")
     except OSError as error:
-        _exit_with_message(f"Command failed (check DATABASE_URL and file paths): {error}")
+        _exit_with_message(f"The command failed: {error}")
+
+
+def main() -> None:
+    configure_logging()
+    run_command(sys.argv[1:])

@@ -8,7 +8,7 @@ from functools import partial
 from typing import Any, ClassVar
 
 import asyncpg
-from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy import DateTime, Enum, MetaData, Text, exc
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -19,7 +19,34 @@ from sqlalchemy.orm import DeclarativeBase
 
 CONNECT_TIMEOUT_SECONDS = 5
 
+# PostgreSQL ends the session of a vanished host, and so releases its locks, after about 30 s.
+_KEEPALIVE_SETTINGS = {
+    "tcp_keepalives_idle": "15",
+    "tcp_keepalives_interval": "5",
+    "tcp_keepalives_count": "3",
+    "tcp_user_timeout": "30000",
+}
+
+DRIVER_ERRORS = (
+    OSError,
+    asyncpg.PostgresError,
+    asyncpg.InterfaceError,
+    asyncpg.InternalClientError,
+)
+# What a session raises when the database is unreachable, too slow or out of connections.
+OUTAGE_ERRORS = (
+    ConnectionError,
+    TimeoutError,
+    exc.TimeoutError,
+    exc.InterfaceError,
+    exc.OperationalError,
+)
+
 SessionFactory = async_sessionmaker[AsyncSession]
+
+
+class DatabaseConnectionError(ConnectionError):
+    """No connection could be opened. The message holds no password."""
 
 
 class Base(DeclarativeBase):
@@ -45,12 +72,28 @@ class Base(DeclarativeBase):
     }
 
 
-def create_engine(database_url: str) -> AsyncEngine:
-    # asyncpg parses the URL itself, so libpq parameters such as `sslmode` and `host` work.
-    connect = partial(asyncpg.connect, database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+async def connect(database_url: str, *, timeout_seconds: float | None) -> asyncpg.Connection:
+    """Open a connection on which a statement raises TimeoutError after `timeout_seconds`."""
+    try:
+        # asyncpg parses the URL itself, so libpq parameters such as `sslmode` and `host` work.
+        return await asyncpg.connect(
+            database_url,
+            timeout=CONNECT_TIMEOUT_SECONDS,
+            command_timeout=timeout_seconds,
+            server_settings=_KEEPALIVE_SETTINGS,
+        )
+    except ValueError as error:  # Its message can quote a part of the password.
+        raise DatabaseConnectionError("the URL is malformed") from error
+    except TimeoutError as error:
+        raise DatabaseConnectionError(f"no answer in {CONNECT_TIMEOUT_SECONDS} s") from error
+    except DRIVER_ERRORS as error:
+        raise DatabaseConnectionError(str(error)) from error
+
+
+def create_engine(database_url: str, *, timeout_seconds: float | None = None) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=connect,
+        async_creator=partial(connect, database_url, timeout_seconds=timeout_seconds),
         pool_size=10,
         max_overflow=10,
         pool_timeout=10,

@@ -10,8 +10,18 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
-from stallwatch.errors import ApiError, ConflictError, InvalidFieldError, ServiceUnavailableError
+from stallwatch.database import OUTAGE_ERRORS
+from stallwatch.errors import (
+    ApiError,
+    ConflictError,
+    InternalServerError,
+    InvalidFieldError,
+    ServiceUnavailableError,
+)
 from stallwatch.schemas import ApiModel
+
+# The name of this status depends on the Python version, and a code must be stable.
+_CODES_BY_STATUS = {413: "content_too_large"}
 
 logger = structlog.get_logger()
 
@@ -29,7 +39,7 @@ def _render_response(
     return JSONResponse(error.model_dump(exclude_none=True), status_code, headers)
 
 
-def _render_api_error(error: ApiError) -> JSONResponse:
+def render_api_error(error: ApiError) -> JSONResponse:
     retry_after = error.retry_after_seconds
     body = ErrorResponse(
         code=error.code, message=error.message, fields=error.fields, retry_after_seconds=retry_after
@@ -41,7 +51,7 @@ def _render_api_error(error: ApiError) -> JSONResponse:
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
-        return _render_api_error(error)
+        return render_api_error(error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
@@ -56,7 +66,8 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-        body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
+        code = _CODES_BY_STATUS.get(error.status_code, HTTPStatus(error.status_code).name.lower())
+        body = ErrorResponse(code=code, message=error.detail)
         return _render_response(error.status_code, body, dict(error.headers or {}))
 
     @app.exception_handler(exc.IntegrityError)
@@ -64,14 +75,16 @@ def add_error_handlers(app: FastAPI) -> None:
         """Report a row, such as an account, that was deleted while the request referred to it."""
         if getattr(error.orig, "sqlstate", None) != asyncpg.ForeignKeyViolationError.sqlstate:
             raise error
-        return _render_api_error(ConflictError("A row that the request refers to was deleted"))
+        return render_api_error(ConflictError("A row that the request refers to was deleted"))
 
-    @app.exception_handler(ConnectionError)
-    @app.exception_handler(TimeoutError)
-    @app.exception_handler(exc.TimeoutError)
-    @app.exception_handler(exc.InterfaceError)
-    @app.exception_handler(exc.OperationalError)
-    @app.exception_handler(asyncpg.CannotConnectNowError)
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, _error: Exception) -> JSONResponse:
+        """Starlette raises the error again after this response, and Uvicorn logs it."""
+        return render_api_error(InternalServerError("The server failed; its log has the cause"))
+
     async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
         logger.warning("database_unavailable", error_type=type(error).__name__)
-        return _render_api_error(ServiceUnavailableError("The database is unavailable"))
+        return render_api_error(ServiceUnavailableError("The database is unavailable"))
+
+    for error_type in OUTAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_outage)

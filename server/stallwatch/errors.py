@@ -55,6 +55,11 @@ class RateLimitedError(ApiError):
     code = "rate_limited"
 
 
+class InternalServerError(ApiError):
+    status_code = 500
+    code = "internal_server_error"
+
+
 class ServiceUnavailableError(ApiError):
     status_code = 503
     code = "service_unavailable"

@@ -3,12 +3,14 @@
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 
-from sqlalchemy import func, select
-from sqlalchemy.ext.asyncio import AsyncEngine
+import structlog
 
 from stallwatch.database import SessionFactory
 from stallwatch.settings import Settings
 from stallwatch.signals import Channel
+from stallwatch.supervised_database import ControlConnection
+
+logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
@@ -26,13 +28,16 @@ class Job:
     wake_channel: Channel | None = None
 
 
-async def run_job_exclusively(job: Job, context: JobContext, engine: AsyncEngine) -> None:
-    """Run `job` unless another worker holds its advisory lock."""
-    lock_key = func.hashtext(f"job:{job.name}")
-    async with engine.execution_options(isolation_level="AUTOCOMMIT").connect() as connection:
-        if not await connection.scalar(select(func.pg_try_advisory_lock(lock_key))):
-            return
-        try:
-            await job.run(context)
-        finally:
-            await connection.execute(select(func.pg_advisory_unlock(lock_key)))
+async def run_job_exclusively(job: Job, context: JobContext, connection: ControlConnection) -> None:
+    """Run `job` unless another worker holds its advisory lock.
+
+    After a cancellation, the lock stays until `connection` is closed.
+    """
+    lock_name = f"job:{job.name}"
+    if not await connection.fetch_value("SELECT pg_try_advisory_lock(hashtext($1))", lock_name):
+        return
+    try:
+        await job.run(context)
+    except Exception:  # One failed run must stop neither this job nor the others.
+        logger.exception("job_failed", job=job.name)
+    await connection.fetch_value("SELECT pg_advisory_unlock(hashtext($1))", lock_name)

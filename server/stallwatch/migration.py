@@ -5,6 +5,8 @@ from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from sqlalchemy import Connection, MetaData, func, select
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -12,6 +14,10 @@ from stallwatch.database import Base
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 MIGRATIONS_DIRECTORY = PACKAGE_DIRECTORY.parent / "migrations"
+
+
+class SchemaVersionError(Exception):
+    """The database's schema is not the one that this version of the server needs."""
 
 
 def load_metadata() -> MetaData:
@@ -32,3 +38,18 @@ def _upgrade_to_head(connection: Connection) -> None:
     config = Config(attributes={"connection": connection})
     config.set_main_option("script_location", str(MIGRATIONS_DIRECTORY))
     command.upgrade(config, "head")
+
+
+async def require_current_schema(engine: AsyncEngine) -> None:
+    async with engine.connect() as connection:
+        revision = await connection.run_sync(_get_current_revision)
+    head_revision = ScriptDirectory(MIGRATIONS_DIRECTORY).get_current_head()
+    if revision != head_revision:
+        raise SchemaVersionError(
+            f"The database's schema revision is {revision or 'missing'}, and this version needs "
+            f"{head_revision}."
+        )
+
+
+def _get_current_revision(connection: Connection) -> str | None:
+    return MigrationContext.configure(connection).get_current_revision()

@@ -4,7 +4,15 @@ from pathlib import Path
 from typing import Annotated, Literal
 from zoneinfo import ZoneInfo
 
-from pydantic import AnyUrl, BeforeValidator, Field, HttpUrl, SecretStr, UrlConstraints
+from pydantic import (
+    AnyUrl,
+    BeforeValidator,
+    Field,
+    HttpUrl,
+    IPvAnyNetwork,
+    SecretStr,
+    UrlConstraints,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 SourceFormat = Literal["item_deal", "fluxcp"]
@@ -16,6 +24,7 @@ def _split_commas(value: str | list[str]) -> list[str]:
 
 
 CommaSeparatedList = Annotated[list[str], NoDecode, BeforeValidator(_split_commas)]
+NetworkList = Annotated[list[IPvAnyNetwork], NoDecode, BeforeValidator(_split_commas)]
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
 
 
@@ -28,7 +37,7 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     cors_origins: CommaSeparatedList = Field(default_factory=list)
-    trusted_proxies: CommaSeparatedList = Field(default_factory=list)
+    trusted_proxies: NetworkList = Field(default_factory=list)
     ingest_token: SecretStr | None = None
     upload_directory: Path = Path("uploads")
     market_time_zone: ZoneInfo = ZoneInfo("Asia/Seoul")

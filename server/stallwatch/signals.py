@@ -1,20 +1,13 @@
 """Signals between processes, over PostgreSQL's LISTEN and NOTIFY."""
 
-import asyncio
 from collections.abc import Callable
 from enum import StrEnum
+from functools import partial
 
-import asyncpg
-import structlog
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from stallwatch.database import CONNECT_TIMEOUT_SECONDS
-
-HEARTBEAT_INTERVAL_SECONDS = 2
-RECONNECT_DELAY_SECONDS = 1
-
-logger = structlog.get_logger()
+from stallwatch.supervised_database import ControlConnection
 
 
 class Channel(StrEnum):
@@ -31,31 +24,9 @@ async def publish_signal(session: AsyncSession, channel: Channel, payload: str =
     await session.execute(select(func.pg_notify(channel.value, payload)))
 
 
-async def listen_for_signals(
-    database_url: str, *, on_signal: Callable[[Channel, str], None], on_connect: Callable[[], None]
+async def subscribe_to_signals(
+    connection: ControlConnection, on_signal: Callable[[Channel, str], None]
 ) -> None:
-    """Listen until cancelled. Signals sent while disconnected are lost: `on_connect` catches up."""
-    while True:
-        try:
-            await _listen_until_disconnected(database_url, on_signal, on_connect)
-        except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
-            logger.warning("signal_listener_disconnected", error_type=type(error).__name__)
-        await asyncio.sleep(RECONNECT_DELAY_SECONDS)
-
-
-async def _listen_until_disconnected(
-    database_url: str, on_signal: Callable[[Channel, str], None], on_connect: Callable[[], None]
-) -> None:
-    connection = await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
-    try:
-        for channel in Channel:
-            await connection.add_listener(
-                channel,
-                lambda _connection, _pid, name, payload: on_signal(Channel(name), str(payload)),
-            )
-        on_connect()
-        while True:
-            await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
-            await connection.execute("SELECT 1", timeout=CONNECT_TIMEOUT_SECONDS)
-    finally:
-        connection.terminate()
+    """Signals that were sent before this call are lost, so the caller catches up after it."""
+    for channel in Channel:
+        await connection.add_listener(channel, partial(on_signal, channel))

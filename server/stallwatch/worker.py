@@ -4,19 +4,21 @@ import asyncio
 
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
-from sqlalchemy.ext.asyncio import AsyncEngine
 
 from stallwatch.accounts import jobs as account_jobs
 from stallwatch.alerts import jobs as alert_jobs
 from stallwatch.community import jobs as community_jobs
 from stallwatch.crawler import jobs as crawler_jobs
-from stallwatch.database import create_engine, open_database
 from stallwatch.jobs import Job, JobContext, run_job_exclusively
 from stallwatch.market import jobs as market_jobs
 from stallwatch.rate_limits import jobs as rate_limit_jobs
 from stallwatch.recruitment import jobs as recruitment_jobs
 from stallwatch.settings import Settings
-from stallwatch.signals import Channel, listen_for_signals
+from stallwatch.signals import Channel, subscribe_to_signals
+from stallwatch.supervised_database import ControlConnection, SupervisedDatabase
+
+# It frees a job whose connection hangs while the control connection is healthy.
+STATEMENT_TIMEOUT_SECONDS = 600
 
 JOBS = [
     *account_jobs.JOBS,
@@ -33,6 +35,10 @@ logger = structlog.get_logger()
 
 async def run_worker(settings: Settings, jobs: list[Job] = JOBS) -> None:
     """Run until cancelled. A tick or signal during a job's run starts one more run after it."""
+    database = SupervisedDatabase(
+        settings.database_url, statement_timeout_seconds=STATEMENT_TIMEOUT_SECONDS
+    )
+    context = JobContext(settings, database.session_factory)
     due_events = {job: asyncio.Event() for job in jobs}
 
     async def mark_job_due(job: Job) -> None:
@@ -43,38 +49,30 @@ async def run_worker(settings: Settings, jobs: list[Job] = JOBS) -> None:
             if job.wake_channel == channel:
                 due_event.set()
 
-    def mark_all_jobs_due() -> None:
-        for due_event in due_events.values():
-            due_event.set()
+    async def run_jobs(connection: ControlConnection) -> None:
+        await subscribe_to_signals(connection, mark_subscribers_due)
+        async with asyncio.TaskGroup() as tasks:
+            for job, due_event in due_events.items():
+                due_event.set()
+                tasks.create_task(_run_job_when_due(job, due_event, context, connection))
 
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     for job in jobs:
         scheduler.add_job(mark_job_due, "interval", seconds=job.interval_seconds, args=[job])
     scheduler.start()
 
-    # Locks have their own pool, so running jobs cannot exhaust the connections that they need.
-    lock_engine = create_engine(settings.database_url)
+    logger.info("worker_started", job_count=len(jobs))
     try:
-        async with open_database(settings.database_url) as sessions, asyncio.TaskGroup() as tasks:
-            context = JobContext(settings, sessions)
-            for job, due_event in due_events.items():
-                tasks.create_task(_run_job_when_due(job, due_event, context, lock_engine))
-            logger.info("worker_started", job_count=len(jobs))
-            await listen_for_signals(
-                settings.database_url, on_signal=mark_subscribers_due, on_connect=mark_all_jobs_due
-            )
+        await database.run_while_connected(run_jobs)
     finally:
         scheduler.shutdown(wait=False)
-        await lock_engine.dispose()
+        await database.close()
 
 
 async def _run_job_when_due(
-    job: Job, due_event: asyncio.Event, context: JobContext, lock_engine: AsyncEngine
+    job: Job, due_event: asyncio.Event, context: JobContext, connection: ControlConnection
 ) -> None:
     while True:
         await due_event.wait()
         due_event.clear()
-        try:
-            await run_job_exclusively(job, context, lock_engine)
-        except Exception:  # One failed run must stop neither this job nor the others.
-            logger.exception("job_failed", job=job.name)
+        await run_job_exclusively(job, context, connection)

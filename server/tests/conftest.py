@@ -1,17 +1,25 @@
+import asyncio
+import socket
+
 import httpx
 import hypothesis
 import pytest
+import uvicorn
+from pydantic import AnyUrl, HttpUrl
 from sqlalchemy import text
 
 from dev.databases import create_temporary_database
+from dev.fakes.mail.mailbox import Mailbox
+from dev.fakes.push_relay.relay import FakeRelay, create_relay_app
 from stallwatch.api import create_app
 from stallwatch.database import create_engine, create_session_factory
 from stallwatch.jobs import JobContext
 from stallwatch.migration import load_metadata, upgrade_schema
-from stallwatch.settings import Settings
 from tests.factories.accounts import create_authorization_headers
+from tests.factories.settings import build_settings
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis.settings.register_profile("thorough", max_examples=2000, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
 
 
@@ -49,12 +57,7 @@ async def session(session_factory):
 @pytest.fixture
 def settings(database_url, tmp_path):
     """Mutable: the app and jobs of the same test read this object."""
-    return Settings(
-        database_url=database_url,
-        secret_key="test-secret-key-of-32-characters",
-        ingest_token="test-ingest-token",
-        upload_directory=tmp_path / "uploads",
-    )
+    return build_settings(database_url, upload_directory=tmp_path / "uploads")
 
 
 @pytest.fixture
@@ -86,3 +89,28 @@ def sign_in(app, session, settings):
         return httpx.AsyncClient(transport=transport, base_url="http://localhost", headers=headers)
 
     return create_client
+
+
+@pytest.fixture
+async def mailbox(settings):
+    """A running SMTP server that receives the app's mail."""
+    mailbox = Mailbox()
+    async with await mailbox.start_smtp_server(port=0) as server:
+        settings.smtp_url = AnyUrl(f"smtp://127.0.0.1:{server.sockets[0].getsockname()[1]}")
+        settings.mail_from = "Stallwatch <codes@example.com>"
+        yield mailbox
+
+
+@pytest.fixture
+async def relay(settings):
+    """The relay fake on a loopback port, set as the worker's `PUSH_RELAY_URL`."""
+    relay = FakeRelay()
+    config = uvicorn.Config(create_relay_app(relay), log_config=None, lifespan="off")
+    server = uvicorn.Server(config)
+    # The socket already listens, so a request that precedes the server's startup waits for it.
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        settings.push_relay_url = HttpUrl(f"http://127.0.0.1:{listener.getsockname()[1]}")
+        serving = asyncio.create_task(server.serve([listener]))
+        yield relay
+        server.should_exit = True
+        await serving

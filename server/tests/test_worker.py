@@ -1,20 +1,25 @@
 import asyncio
 
+from stallwatch.database import connect
 from stallwatch.jobs import Job, run_job_exclusively
 from stallwatch.signals import Channel, publish_signal
+from stallwatch.supervised_database import ControlConnection
 from stallwatch.worker import run_worker
 
 
-async def test_skips_job_that_is_already_running(job_context, engine):
+async def test_skips_job_that_another_worker_is_running(job_context, database_url):
+    first = await connect(database_url, timeout_seconds=10)
+    second = await connect(database_url, timeout_seconds=10)
     run_count = 0
 
     async def start_second_run(context):
         nonlocal run_count
         run_count += 1
-        await run_job_exclusively(job, context, engine)
+        await run_job_exclusively(job, context, ControlConnection(second))
 
     job = Job("example", start_second_run, interval_seconds=60)
-    await run_job_exclusively(job, job_context, engine)
+    await run_job_exclusively(job, job_context, ControlConnection(first))
+    await asyncio.gather(first.close(), second.close())
 
     assert run_count == 1
 

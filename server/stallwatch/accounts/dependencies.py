@@ -7,11 +7,25 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from stallwatch.accounts.bans import require_unbanned
 from stallwatch.accounts.models import AuthToken, User
-from stallwatch.accounts.tokens import authenticate_token
+from stallwatch.accounts.tokens import authenticate_token, decode_token_id
 from stallwatch.dependencies import AppSettings, DatabaseSession
 from stallwatch.errors import ForbiddenError, UnauthorizedError
+from stallwatch.settings import Settings
 
 _bearer_scheme = HTTPBearer(scheme_name="sessionToken", auto_error=False)
+
+
+def _get_token(credentials: HTTPAuthorizationCredentials | None) -> str:
+    if credentials is None:
+        raise UnauthorizedError("The Authorization header has no bearer token")
+    return credentials.credentials
+
+
+async def require_signed_token(
+    credentials: HTTPAuthorizationCredentials | None, settings: Settings
+) -> None:
+    """Check the signature alone, which needs no database. A revoked token passes."""
+    decode_token_id(_get_token(credentials), settings=settings)
 
 
 async def authenticate_request(
@@ -19,9 +33,7 @@ async def authenticate_request(
     session: DatabaseSession,
     settings: AppSettings,
 ) -> tuple[AuthToken, User]:
-    if credentials is None:
-        raise UnauthorizedError("The Authorization header has no bearer token")
-    return await authenticate_token(session, token=credentials.credentials, settings=settings)
+    return await authenticate_token(session, token=_get_token(credentials), settings=settings)
 
 
 _Authentication = Annotated[tuple[AuthToken, User], Depends(authenticate_request)]

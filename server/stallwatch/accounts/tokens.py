@@ -31,20 +31,24 @@ async def issue_token(session: AsyncSession, *, user: User, settings: Settings) 
     return jwt.encode(claims, _load_key(settings), ALGORITHM)
 
 
-async def authenticate_token(
-    session: AsyncSession, *, token: str, settings: Settings
-) -> tuple[AuthToken, User]:
-    """Return the token's row and user, and renew it. The row holds the expiry, not the JWT."""
+def decode_token_id(token: str, *, settings: Settings) -> UUID:
     try:
         claims = jwt.decode(token, _load_key(settings), [ALGORITHM], options={"require": ["jti"]})
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("The bearer token is invalid") from error
+    return UUID(claims["jti"])
 
+
+async def authenticate_token(
+    session: AsyncSession, *, token: str, settings: Settings
+) -> tuple[AuthToken, User]:
+    """Return the token's row and user, and renew it. The row holds the expiry, not the JWT."""
+    token_id = decode_token_id(token, settings=settings)
     now = get_current_time()
     result = await session.execute(
         select(AuthToken, User)
         .join(User)
-        .where(AuthToken.id == UUID(claims["jti"]), AuthToken.expires_at > now)
+        .where(AuthToken.id == token_id, AuthToken.expires_at > now)
     )
     row = result.one_or_none()
     if row is None:

@@ -4,14 +4,12 @@ import asyncio
 from datetime import datetime
 from typing import Literal
 
-import asyncpg
 from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
-from sqlalchemy.exc import SQLAlchemyError
 
 from stallwatch.accounts.tokens import authenticate_token
 from stallwatch.clock import get_current_time
-from stallwatch.database import SessionFactory
+from stallwatch.database import OUTAGE_ERRORS, SessionFactory
 from stallwatch.errors import UnauthorizedError
 from stallwatch.realtime.hub import Hub, Subscriber
 from stallwatch.schemas import ApiModel
@@ -58,7 +56,7 @@ class Connection:
             await self._socket.close(CLOSE_CODE_UNAUTHORIZED, "The token is not valid")
         except* ValidationError:
             await self._socket.close(status.WS_1008_POLICY_VIOLATION, "Expected authenticate")
-        except* (OSError, SQLAlchemyError, asyncpg.PostgresError):
+        except* OUTAGE_ERRORS:
             await self._socket.close(status.WS_1013_TRY_AGAIN_LATER, "The database is unavailable")
 
     async def _receive_messages(self) -> None:

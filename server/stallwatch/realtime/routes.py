@@ -8,18 +8,21 @@ from stallwatch.dependencies import AppSessionFactory, AppSettings
 from stallwatch.game_server import GameServer
 from stallwatch.realtime.connection import Connection
 from stallwatch.realtime.hub import Hub
-from stallwatch.signals import listen_for_signals
+from stallwatch.signals import subscribe_to_signals
+from stallwatch.supervised_database import ControlConnection, SupervisedDatabase
 
 
 @asynccontextmanager
 async def run_hub(app: FastAPI) -> AsyncIterator[None]:
     hub = app.state.hub = Hub()
+    database: SupervisedDatabase = app.state.database
+
+    async def subscribe_hub(connection: ControlConnection) -> None:
+        await subscribe_to_signals(connection, hub.handle_signal)
+        hub.handle_listener_connect()
+
     coroutines = [
-        listen_for_signals(
-            app.state.settings.database_url,
-            on_signal=hub.handle_signal,
-            on_connect=hub.handle_listener_connect,
-        ),
+        database.run_while_connected(subscribe_hub),
         *(hub.broadcast_market_changes(server) for server in GameServer),
     ]
     async with asyncio.TaskGroup() as task_group:

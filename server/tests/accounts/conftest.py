@@ -1,17 +1,4 @@
 import pytest
-from pydantic import AnyUrl
-
-from dev.fakes.mail.mailbox import Mailbox
-
-
-@pytest.fixture
-async def mailbox(settings):
-    """A running SMTP server that receives the app's mail."""
-    mailbox = Mailbox()
-    async with await mailbox.start_smtp_server(port=0) as server:
-        settings.smtp_url = AnyUrl(f"smtp://127.0.0.1:{server.sockets[0].getsockname()[1]}")
-        settings.mail_from = "Stallwatch <codes@example.com>"
-        yield mailbox
 
 
 @pytest.fixture

@@ -42,6 +42,20 @@ def reply_with(body="", *, status=200, headers=None):
     return send_response
 
 
+class HangingPage:
+    """A handler that never answers."""
+
+    def __init__(self):
+        self.request_count = 0
+        self.disconnect_count = 0
+
+    async def __call__(self, reader, _writer):
+        self.request_count += 1
+        with suppress(ConnectionError):
+            await reader.read()
+        self.disconnect_count += 1
+
+
 class ScriptedSite:
     def __init__(self):
         self.url = None
