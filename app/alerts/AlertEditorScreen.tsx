@@ -9,6 +9,7 @@ import { EmptyState, ErrorState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useAlertRules } from '@/hooks/useAlertRules';
 import { createDraft, type RuleDraft } from '@/lib/alerts/ruleDraft';
+import { flattenPages, getItemId } from '@/lib/api/paging';
 import { t } from '@/lib/i18n';
 import { useSelectedServer } from '@/stores/preferences';
 
@@ -16,7 +17,7 @@ export function AlertEditorScreen({ route, navigation }: ScreenProps<'AlertEdito
   const { ruleId, ...prefilledValues } = route.params ?? {};
   const server = useSelectedServer();
   const query = useAlertRules();
-  const rule = query.data?.pages.flatMap((page) => page.items).find(({ id }) => id === ruleId);
+  const rule = flattenPages(query.data, getItemId).find(({ id }) => id === ruleId);
 
   // Set once, so the form keeps its input when an expired session empties the query cache.
   const [initialDraft, setInitialDraft] = useState<RuleDraft | null>(

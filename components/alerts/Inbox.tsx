@@ -13,11 +13,10 @@ import {
 } from '@/hooks/useAlertEvents';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { AlertEvent } from '@/lib/alerts/types';
+import { getItemId } from '@/lib/api/paging';
 import { t } from '@/lib/i18n';
 import { useIsOffline } from '@/stores/connection';
 import { showErrorToast } from '@/stores/toast';
-
-const getEventId = (event: AlertEvent) => event.id;
 
 function InboxHeader() {
   const count = useUnreadEventCount();
@@ -45,7 +44,7 @@ export function Inbox({ onShowRules }: { onShowRules: () => void }) {
   return (
     <PagedList
       query={query}
-      getKey={getEventId}
+      getKey={getItemId}
       renderRow={renderRow}
       onRefresh={refreshInbox}
       hasAds

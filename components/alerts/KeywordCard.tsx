@@ -13,7 +13,7 @@ import { useItemSuggestions } from '@/hooks/useItemSuggestions';
 import { selectItem, type RuleDraft } from '@/lib/alerts/ruleDraft';
 import { isItemAlertType } from '@/lib/alerts/types';
 import { t } from '@/lib/i18n';
-import { formatNumber } from '@/lib/numberFormat';
+import { formatItemName, formatListingCount } from '@/lib/market/listingText';
 
 interface KeywordCardProps {
   draft: RuleDraft;
@@ -51,11 +51,11 @@ export function KeywordCard({ draft, error, onChange }: KeywordCardProps) {
           {suggestions.map((item) => (
             <ListRow
               key={item.itemId}
-              title={item.slots ? `${item.name} [${item.slots}]` : item.name}
+              title={formatItemName(item.name, item.slots)}
               leading={<ItemTile icon={item.icon} category={item.category} size={36} />}
               trailing={
                 <Text variant="caption" color="textMuted">
-                  {t('alerts.editor.listingCount', { count: formatNumber(item.listingCount) })}
+                  {formatListingCount(item.listingCount)}
                 </Text>
               }
               onPress={() => {

@@ -4,8 +4,8 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import type { RuleDraft } from '@/lib/alerts/ruleDraft';
 import { t } from '@/lib/i18n';
+import { MAX_REFINE } from '@/lib/market/searchFilters';
 
-const MAX_REFINE = 20;
 const MAX_DISCOUNT_PERCENT = 90;
 const DISCOUNT_STEP = 5;
 

@@ -9,22 +9,20 @@ import { Text } from '@/components/ui/Text';
 import { useAlertRules } from '@/hooks/useAlertRules';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { MAX_ENABLED_RULES, type AlertRule } from '@/lib/alerts/types';
-import { flattenPages } from '@/lib/api/paging';
+import { flattenPages, getItemId } from '@/lib/api/paging';
 import { t } from '@/lib/i18n';
-
-const getRuleId = (rule: AlertRule) => rule.id;
 
 export function RuleList({ onAdd }: { onAdd: () => void }) {
   const query = useAlertRules();
   const now = useCurrentTime();
   const renderRow = useCallback((rule: AlertRule) => <RuleRow rule={rule} now={now} />, [now]);
-  const rules = flattenPages(query.data, getRuleId);
+  const rules = flattenPages(query.data, getItemId);
   const count = rules.filter((rule) => rule.enabled).length;
 
   return (
     <PagedList
       query={query}
-      getKey={getRuleId}
+      getKey={getItemId}
       renderRow={renderRow}
       bottomPadding={FLOATING_BUTTON_CLEARANCE}
       header={

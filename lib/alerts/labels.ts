@@ -1,5 +1,6 @@
 import type { AlertEvent, AlertRule } from '@/lib/alerts/types';
 import { t } from '@/lib/i18n';
+import { joinFacts } from '@/lib/market/listingText';
 import { formatPrice } from '@/lib/numberFormat';
 import { formatTimeAgo } from '@/lib/time';
 
@@ -32,6 +33,5 @@ export function formatUnreadCount(count: number): string {
 
 /** Returns the kind and, when the event has one, the server: "Listing · RoZ". */
 export function formatEventSource({ kind, server }: AlertEvent): string {
-  const kindLabel = t(`alerts.event.kinds.${kind}`);
-  return server ? `${kindLabel} · ${server}` : kindLabel;
+  return joinFacts([t(`alerts.event.kinds.${kind}`), server]);
 }

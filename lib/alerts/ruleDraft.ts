@@ -3,7 +3,7 @@
 import { isItemAlertType, type AlertConditions, type AlertType } from '@/lib/alerts/types';
 import type { GameServer } from '@/lib/gameServer';
 import { formatNumber } from '@/lib/numberFormat';
-import { parsePrice } from '@/lib/priceParser';
+import { parsePrice, type PriceError } from '@/lib/priceParser';
 import { countCharacters } from '@/lib/text';
 
 export const KEYWORD_LENGTH = { min: 2, max: 40 };
@@ -55,7 +55,7 @@ export function hasValidKeyword(draft: RuleDraft): boolean {
   return length >= KEYWORD_LENGTH.min && length <= KEYWORD_LENGTH.max;
 }
 
-export function getPriceError(draft: RuleDraft) {
+export function getPriceError(draft: RuleDraft): PriceError | undefined {
   return draft.type === 'listing' ? parsePrice(draft.maxPriceText).error : undefined;
 }
 

@@ -138,10 +138,10 @@ it('sends a guest to sign-in on save', async () => {
   expect(navigations).toMatchObject([{ name: 'SignIn' }]);
 });
 
-it('disables Save while offline', () => {
+it('disables Save while offline', async () => {
   useConnectionStore.setState({ hasNetwork: false });
 
   renderEditor({}, false);
 
-  expect(screen.getByRole('button', { name: 'Save alert' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Save alert' })).toBeDisabled();
 });

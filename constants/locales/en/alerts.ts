@@ -84,7 +84,6 @@ export const alerts = {
     },
     keywordLength: 'Use %{min} to %{max} characters.',
     keywordWithoutName: 'Add an item name, as in +7 Katana.',
-    listingCount: '%{count} listed',
     exactItem: 'This exact item',
     exactItemOn: 'Skips similar names and gear that holds it.',
     exactItemOff: 'Any item, card or enchant with this in its name counts.',

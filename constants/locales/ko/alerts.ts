@@ -84,7 +84,6 @@ export const alerts = {
     },
     keywordLength: '%{min}~%{max}자로 입력해 주세요.',
     keywordWithoutName: '+7 카타나처럼 아이템 이름도 넣어 주세요.',
-    listingCount: '매물 %{count}건',
     exactItem: '이 아이템만',
     exactItemOn: '비슷한 이름과 이 아이템이 꽂힌 장비는 빼요.',
     exactItemOff: '이 말이 들어간 아이템, 카드, 인챈트를 모두 찾아요.',
