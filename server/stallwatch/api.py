@@ -25,6 +25,7 @@ from stallwatch.recruitment import routes as recruitment_routes
 from stallwatch.settings import Settings
 from stallwatch.supervised_database import SupervisedDatabase
 
+POOL_SIZE = 10
 # The app stops waiting for a response after the same time.
 STATEMENT_TIMEOUT_SECONDS = 10
 
@@ -46,7 +47,9 @@ ROUTERS = [
 @asynccontextmanager
 async def _connect_database(app: FastAPI) -> AsyncIterator[None]:
     database = app.state.database = SupervisedDatabase(
-        app.state.settings.database_url, statement_timeout_seconds=STATEMENT_TIMEOUT_SECONDS
+        app.state.settings.database_url,
+        pool_size=POOL_SIZE,
+        statement_timeout_seconds=STATEMENT_TIMEOUT_SECONDS,
     )
     app.state.session_factory = database.session_factory
     try:

@@ -90,12 +90,15 @@ async def connect(database_url: str, *, timeout_seconds: float | None) -> asyncp
         raise DatabaseConnectionError(str(error)) from error
 
 
-def create_engine(database_url: str, *, timeout_seconds: float | None = None) -> AsyncEngine:
+def create_engine(
+    database_url: str, *, pool_size: int = 5, timeout_seconds: float | None = None
+) -> AsyncEngine:
+    """The engine keeps up to `pool_size` connections, and opens as many again under load."""
     return create_async_engine(
         "postgresql+asyncpg://",
         async_creator=partial(connect, database_url, timeout_seconds=timeout_seconds),
-        pool_size=10,
-        max_overflow=10,
+        pool_size=pool_size,
+        max_overflow=pool_size,
         pool_timeout=10,
         hide_parameters=True,
     )

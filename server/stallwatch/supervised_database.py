@@ -54,9 +54,13 @@ ConnectedTask = Callable[[ControlConnection], Coroutine[object, object, None]]
 class SupervisedDatabase:
     """A connection pool that is reset whenever the process's control connection is lost."""
 
-    def __init__(self, database_url: str, *, statement_timeout_seconds: float) -> None:
+    def __init__(
+        self, database_url: str, *, pool_size: int, statement_timeout_seconds: float
+    ) -> None:
         self._database_url = database_url
-        self._engine = create_engine(database_url, timeout_seconds=statement_timeout_seconds)
+        self._engine = create_engine(
+            database_url, pool_size=pool_size, timeout_seconds=statement_timeout_seconds
+        )
         self.session_factory = create_session_factory(self._engine)
         self._pooled_connections: WeakSet[asyncpg.Connection] = WeakSet()
         event.listen(self._engine.sync_engine, "connect", self._track_connection)

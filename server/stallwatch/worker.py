@@ -17,6 +17,7 @@ from stallwatch.settings import Settings
 from stallwatch.signals import Channel, subscribe_to_signals
 from stallwatch.supervised_database import ControlConnection, SupervisedDatabase
 
+POOL_SIZE = 5
 # It frees a job whose connection hangs while the control connection is healthy.
 STATEMENT_TIMEOUT_SECONDS = 600
 
@@ -36,7 +37,9 @@ logger = structlog.get_logger()
 async def run_worker(settings: Settings, jobs: list[Job] = JOBS) -> None:
     """Run until cancelled. A tick or signal during a job's run starts one more run after it."""
     database = SupervisedDatabase(
-        settings.database_url, statement_timeout_seconds=STATEMENT_TIMEOUT_SECONDS
+        settings.database_url,
+        pool_size=POOL_SIZE,
+        statement_timeout_seconds=STATEMENT_TIMEOUT_SECONDS,
     )
     context = JobContext(settings, database.session_factory)
     due_events = {job: asyncio.Event() for job in jobs}
