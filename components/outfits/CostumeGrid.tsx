@@ -9,7 +9,7 @@ import type { Gender } from '@/constants/outfits/types';
 import { t } from '@/lib/i18n';
 import { formatCompactNumber } from '@/lib/numberFormat';
 import type { CostumeItem } from '@/lib/outfits/equipment';
-import type { PricesByItemId } from '@/lib/outfits/pricing';
+import { getLowestPrice, type PricesByItemId } from '@/lib/outfits/pricing';
 
 function formatLowestPrice(price: number | undefined): string {
   return price === undefined
@@ -53,7 +53,7 @@ export function CostumeGrid({
               </Text>
               {prices && (
                 <Text variant="caption" color="textMuted" className="text-center">
-                  {formatLowestPrice(prices[item.id])}
+                  {formatLowestPrice(getLowestPrice(prices, item.id))}
                 </Text>
               )}
               {isLoadingPrices && <SkeletonBlock className="my-1 h-2.5 w-14" />}

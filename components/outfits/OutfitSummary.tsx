@@ -12,7 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { Gender } from '@/constants/outfits/types';
 import { t } from '@/lib/i18n';
 import type { CostumeItem } from '@/lib/outfits/equipment';
-import { calculateOutfitTotal, type PricesByItemId } from '@/lib/outfits/pricing';
+import { calculateOutfitTotal, getLowestPrice, type PricesByItemId } from '@/lib/outfits/pricing';
 import { useSelectedServer } from '@/stores/preferences';
 
 interface OutfitSummaryProps {
@@ -59,7 +59,7 @@ function ItemRow({
   prices,
   onRemove,
 }: Omit<OutfitSummaryProps, 'items'> & { item: CostumeItem }) {
-  const price = prices?.[item.id];
+  const price = prices && getLowestPrice(prices, item.id);
   return (
     <View className="flex-row items-center gap-2.5">
       <CostumeThumbnail item={item} gender={gender} size={48} />

@@ -1,0 +1,147 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { Screen } from '@/components/navigation/Screen';
+import { CostumeGrid } from '@/components/outfits/CostumeGrid';
+import { OutfitAlertButton } from '@/components/outfits/OutfitAlertButton';
+import { OutfitPreview } from '@/components/outfits/OutfitPreview';
+import { OutfitSummary } from '@/components/outfits/OutfitSummary';
+import { SlotTabs } from '@/components/outfits/SlotTabs';
+import { TraitPickers } from '@/components/outfits/TraitPickers';
+import { SaveNameSheet } from '@/components/saves/SaveNameSheet';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { OfflineChip } from '@/components/ui/OfflineChip';
+import { Panel } from '@/components/ui/Panel';
+import { Text } from '@/components/ui/Text';
+import type { OutfitSlot } from '@/constants/outfits/types';
+import { useItemPrices } from '@/hooks/useItemPrices';
+import { useOutfitDraft } from '@/hooks/useOutfitDraft';
+import type { ItemSummary } from '@/lib/catalog/types';
+import { t } from '@/lib/i18n';
+import { listCostumeItems } from '@/lib/outfits/costumeCatalog';
+import type { Outfit } from '@/lib/saves/saveKinds';
+import { useSelectedServer } from '@/stores/preferences';
+
+/** Below this window height, only the character stays fixed and the controls scroll. */
+const MIN_TALL_WINDOW_HEIGHT = 720;
+const MAX_FIGURE_HEIGHT = 280;
+const FIGURE_HEIGHT_RATIO = 0.28;
+
+interface OutfitEditorProps {
+  costumes: ItemSummary[];
+  initialSave: Outfit | null;
+}
+
+export function OutfitEditor({ costumes, initialSave }: OutfitEditorProps) {
+  const navigation = useNavigation();
+  const windowHeight = useWindowDimensions().height;
+  const isTall = windowHeight >= MIN_TALL_WINDOW_HEIGHT;
+  const items = useMemo(() => listCostumeItems(costumes), [costumes]);
+  const draft = useOutfitDraft(items, initialSave);
+  const { appearance, equippedItems } = draft;
+  const priceQuery = useItemPrices(
+    useSelectedServer(),
+    items.map(({ id }) => id),
+  );
+  const [selectedSlot, setSelectedSlot] = useState<OutfitSlot>('top');
+  const [isNaming, setIsNaming] = useState(false);
+
+  const traitPickers = <TraitPickers appearance={appearance} onChange={draft.setAppearance} />;
+  const slotTabs = (
+    <SlotTabs
+      selectedSlot={selectedSlot}
+      equippedItems={equippedItems}
+      gender={appearance.gender}
+      onSelect={setSelectedSlot}
+    />
+  );
+  const summary = (
+    <OutfitSummary
+      items={equippedItems}
+      gender={appearance.gender}
+      prices={priceQuery.data}
+      onRemove={draft.toggleItem}
+    />
+  );
+
+  return (
+    <Screen
+      title={draft.name ?? t('outfits.title')}
+      actions={
+        <IconButton
+          icon="bookmarks-outline"
+          label={t('outfits.savedTitle')}
+          onPress={() => navigation.navigate('SavedOutfits')}
+        />
+      }
+      footer={
+        <View className="flex-1 gap-1.5">
+          {isTall && <View className="-mt-1.5">{summary}</View>}
+          <View className="flex-row gap-2.5">
+            <OutfitAlertButton items={equippedItems} className="shrink grow" />
+            <Button label={t('outfits.save')} onPress={() => setIsNaming(true)} className="grow" />
+          </View>
+        </View>
+      }
+    >
+      <View className="px-gutter">
+        <Panel className="pb-1 pt-1">
+          <OutfitPreview
+            appearance={appearance}
+            height={Math.min(MAX_FIGURE_HEIGHT, windowHeight * FIGURE_HEIGHT_RATIO)}
+          />
+          {isTall && traitPickers}
+          <Text variant="tab" className="absolute left-3.5 top-3 w-[26%]">
+            {t('outfits.illustrationNotice')}
+          </Text>
+          {equippedItems.length > 0 && (
+            <View className="absolute right-gutter top-1">
+              <IconButton
+                icon="refresh-outline"
+                fill="none"
+                label={t('outfits.removeAll')}
+                onPress={draft.removeAllItems}
+              />
+            </View>
+          )}
+        </Panel>
+        {isTall && slotTabs}
+      </View>
+      {/* The key returns the grid to its first row when the slot changes. */}
+      <ScrollView
+        key={isTall ? selectedSlot : undefined}
+        contentContainerClassName="gap-2 px-gutter pb-4"
+      >
+        {!isTall && (
+          <View className="-mb-2 pt-1">
+            <View className="-mx-2">{traitPickers}</View>
+            {slotTabs}
+          </View>
+        )}
+        <OfflineChip
+          hasFailedRefresh={priceQuery.isError}
+          hint={t(priceQuery.data ? 'outfits.stalePricesHint' : 'outfits.offlineHint')}
+        />
+        <CostumeGrid
+          items={items.filter(({ slots }) => slots.includes(selectedSlot))}
+          equippedItems={equippedItems}
+          gender={appearance.gender}
+          prices={priceQuery.data}
+          isLoadingPrices={priceQuery.isPending}
+          onToggle={draft.toggleItem}
+        />
+        {!isTall && <View className="rounded-card bg-surface p-2">{summary}</View>}
+      </ScrollView>
+      {isNaming && (
+        <SaveNameSheet
+          title={t('outfits.save')}
+          initialName={draft.name ?? ''}
+          onSubmit={draft.saveOutfit}
+          onClose={() => setIsNaming(false)}
+        />
+      )}
+    </Screen>
+  );
+}
