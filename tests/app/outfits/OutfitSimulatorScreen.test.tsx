@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -8,6 +8,10 @@ import { listLocalSaves, putLocalSave } from '@/lib/saves/localSaves';
 import { GUEST_OWNER_ID } from '@/lib/saves/saveStorage';
 import { createErrorReply, installFakeApi, type FakeApi } from '@/tests/support/fakeApi';
 import { renderScreen } from '@/tests/support/renderScreen';
+
+// Hundreds of SVG nodes would slow each query. OutfitFigure.test.tsx renders the real canvas.
+jest.mock('@/components/outfits/ShapeCanvas', () => ({ ShapeCanvas: () => null }));
+configure({ asyncUtilTimeout: 20_000 });
 
 const GUEST_SCOPE = { ownerId: GUEST_OWNER_ID, kind: 'outfit' } as const;
 const PRICES = [
