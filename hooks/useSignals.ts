@@ -7,7 +7,7 @@ import { createEmitter } from '@/lib/emitter';
 import { useIsOffline } from '@/stores/connection';
 import { endSession, useSessionStore } from '@/stores/session';
 
-const signalEmitter = createEmitter<Signal>();
+export const signalEmitter = createEmitter<Signal>();
 
 function subscribeToAppState(onChange: () => void): () => void {
   const subscription = AppState.addEventListener('change', onChange);
