@@ -105,7 +105,7 @@ async def refresh_baselines(
     )
     baselines: list[dict[str, Any]] = []
     deals: list[dict[str, Any]] = []
-    for item_id, refine, has_cards, listing_ids, prices, medians in variants:
+    for item_id, refine, has_cards, listing_ids, prices, medians in variants.all():
         baseline = {
             "server": server,
             "item_id": item_id,
@@ -129,7 +129,10 @@ async def refresh_baselines(
 def _find_deals(
     baseline: dict[str, Any], listing_ids: Sequence[str], prices: Sequence[int]
 ) -> Iterator[dict[str, Any]]:
+    max_deal_price = pricing.compute_max_deal_price(baseline["reference_price"])
     for listing_id, price in zip(listing_ids, prices, strict=True):
+        if price > max_deal_price:
+            continue
         discount_percent = pricing.compute_deal_percent(
             price=price,
             has_cards=baseline["has_cards"],

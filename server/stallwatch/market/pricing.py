@@ -75,13 +75,17 @@ def compute_discount_percent(
     return (reference_price - price) * 100 // reference_price
 
 
+def compute_max_deal_price(reference_price: int | None) -> int:
+    """Return the highest price that can be a deal, or 0 without a reference price."""
+    return (reference_price or 0) * (100 - MIN_DEAL_DISCOUNT_PERCENT) // 100
+
+
 def compute_deal_percent(
     *, price: int, has_cards: bool | None, reference_price: int | None, live_median: int | None
 ) -> int | None:
     """Return the discount of a deal, or None when the listing is no deal."""
-    discount = compute_discount_percent(
+    if price > compute_max_deal_price(reference_price) or is_outlier(price, live_median):
+        return None
+    return compute_discount_percent(
         price=price, has_cards=has_cards, reference_price=reference_price
     )
-    if discount is None or discount < MIN_DEAL_DISCOUNT_PERCENT or is_outlier(price, live_median):
-        return None
-    return discount
