@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 
-import { CategoryTiles } from '@/components/catalog/CategoryTiles';
 import { ItemRow } from '@/components/catalog/ItemRow';
 import { ResultList } from '@/components/catalog/ResultList';
+import { CategoryTiles } from '@/components/market/CategoryTiles';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { listItemKinds, searchItems, type ItemFilters } from '@/lib/catalog/search';
 import type { ItemSummary } from '@/lib/catalog/types';

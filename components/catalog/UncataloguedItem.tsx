@@ -1,3 +1,4 @@
+import { CheapestListings } from '@/components/catalog/CheapestListings';
 import { DetailHero, HERO_TILE_SIZE } from '@/components/catalog/DetailHero';
 import { ItemFacts } from '@/components/catalog/ItemFacts';
 import { ItemPriceCard } from '@/components/catalog/ItemPriceCard';
@@ -39,6 +40,7 @@ export function UncataloguedItem({ itemId, name, overview, server }: Uncatalogue
           <ItemPriceCard server={server} itemId={itemId} />
         </>
       )}
+      <CheapestListings server={server} itemId={itemId} />
       <AdBanner placement="detail" />
     </ScrollBody>
   );
