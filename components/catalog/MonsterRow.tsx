@@ -19,12 +19,14 @@ interface MonsterRowProps {
 export const MonsterRow = memo(function MonsterRow(props: MonsterRowProps) {
   const { monster, trailing, onSelect } = props;
   const level = t('catalog.monster.shortLevel', { level: monster.level });
+  const mapLabel = monster.maps[0] ?? t('catalog.monster.noSpawn');
+  const traits = [formatMonsterTraits(monster), monster.maps.length === 0 && mapLabel];
   return (
     <CatalogRow
       tile={<MonsterTile monster={monster} />}
       title={monster.name}
       badge={monster.isMvp && <Badge tone="dark" label={t('catalog.monster.mvp')} />}
-      subtitle={trailing ? joinFacts([level, monster.maps[0]]) : formatMonsterTraits(monster)}
+      subtitle={joinFacts(trailing ? [level, mapLabel] : traits)}
       trailing={trailing ?? <Text variant="subheading">{level}</Text>}
       onPress={() => onSelect(monster)}
     />

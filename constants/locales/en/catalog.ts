@@ -2,7 +2,7 @@ export const catalog = {
   sections: { label: 'Database section', items: 'Items', monsters: 'Monsters' },
   classic: {
     badge: 'Classic data',
-    note: 'Classic data. Figures on RoZ and on today’s servers may differ.',
+    note: 'Classic data. Live servers may differ.',
   },
   search: {
     items: 'Item name or id',
@@ -56,6 +56,7 @@ export const catalog = {
     noDrops: 'It drops nothing.',
     maps: 'Found in',
     otherMaps: 'Other maps',
+    noSpawn: 'No regular spawn',
     noMaps: 'It has no regular spawn. It appears in events or is summoned.',
     notFound: 'Monster not found',
     notFoundHint: 'It isn’t in the classic database.',
@@ -195,6 +196,7 @@ export const catalog = {
     prt_sewb: 'Prontera Culvert',
     ra_fild: 'Rachel Field',
     tha_t: 'Thanatos Tower',
+    thor_v: 'Thor Volcano',
     treasure: 'Sunken Ship',
     tur_dun: 'Turtle Island',
     um_dun: 'Umbala Dungeon',

@@ -2,7 +2,7 @@ export const catalog = {
   sections: { label: '도감 분류', items: '아이템', monsters: '몬스터' },
   classic: {
     badge: '클래식 데이터',
-    note: '클래식 데이터예요. RoZ나 현재 서버의 수치와 다를 수 있어요.',
+    note: '클래식 데이터예요. 현재 서버와 다를 수 있어요.',
   },
   search: {
     items: '아이템 영문 이름 또는 번호',
@@ -55,6 +55,7 @@ export const catalog = {
     noDrops: '드롭하는 아이템이 없어요.',
     maps: '출현 지역',
     otherMaps: '그 밖의 맵',
+    noSpawn: '고정 출현 없음',
     noMaps: '고정 출현 지역이 없어요. 이벤트나 소환으로 나타나요.',
     notFound: '몬스터를 찾지 못했어요',
     notFoundHint: '클래식 데이터에 없는 몬스터예요.',
@@ -194,6 +195,7 @@ export const catalog = {
     prt_sewb: '프론테라 지하 수로',
     ra_fild: '라헬 필드',
     tha_t: '타나토스 타워',
+    thor_v: '토르 화산',
     treasure: '침몰선',
     tur_dun: '거북섬',
     um_dun: '움발라 던전',

@@ -23,6 +23,11 @@ ITEM_SHARD_COUNT = 8
 JsonObject = dict[str, Any]
 
 
+def _get_item_sort_key(item: ItemRecord) -> tuple[bool, str, int, int]:
+    """Sort by name, with names such as "+5 Refine Ticket" after the alphabet."""
+    return not item.name[0].isalpha(), item.name.casefold(), item.slots, item.id
+
+
 def _build_item_summary(item: ItemRecord) -> JsonObject:
     return {
         "id": item.id,
@@ -88,7 +93,7 @@ def _build_item_shards(items: Sequence[ItemRecord]) -> dict[str, object]:
 
 def build_assets(catalog: Catalog) -> dict[str, object]:
     """Return the JSON content of each asset by file name, whatever the order of the records."""
-    items = sorted(catalog.items, key=lambda item: (item.name.casefold(), item.slots, item.id))
+    items = sorted(catalog.items, key=_get_item_sort_key)
     monsters = sorted(
         catalog.monsters, key=lambda monster: (not monster.maps, monster.level, monster.id)
     )

@@ -17,7 +17,7 @@ weapon_subtypes:
   Musical: guitar
   Whip: whip
   Book: spell-book
-  Katar: wolverine-claws
+  Katar: daggers
   Revolver: revolver
   Rifle: musket
   Gatling: minigun
@@ -130,6 +130,7 @@ other_names:
   square-bottle: [bottle, juice, alcohol, dyestuffs, dyestuff, detrimindexta, karvodailnirol]
   book-cover: [album, book, diary]
   present: [gift]
+  ticket: [ticket, coupon]
   locked-chest: [box]
   tied-scroll: [scroll, amulet]
   tree-branch: [branch]
@@ -252,6 +253,7 @@ monster_names:
   mushroom-gills: [spore, mushroom]
   evil-tree: [willow]
   cactus: [muka]
+  sprout: [plant]
   pumpkin-lantern: [jakk]
   rock-golem: [golem, sandman]
   skeleton: [skeleton, skel]

@@ -126,9 +126,10 @@ describe('Item', () => {
   it('lists both rows of a repeated drop', async () => {
     installMarket();
 
-    renderScreen(ItemScreen, { params: { itemId: 938 } });
+    renderScreen(ItemScreen, { params: { itemId: APPLE_ID } });
 
-    expect(getRates(await screen.findAllByRole('button', { name: /^Pupa/ }))).toEqual(['6%', '6%']);
+    const rows = await screen.findAllByRole('button', { name: /^Poring/ });
+    expect(getRates(rows)).toEqual(['10%', '1.5%']);
   });
 
   it('describes an unknown item from its listings', async () => {

@@ -21,7 +21,7 @@ _TYPE_PHRASES = {
     "Weapon": "A weapon",
     "Armor": "A piece of equipment",
     "Shadowgear": "A piece of shadow gear",
-    "Card": "A card",
+    "Card": "A card for an empty slot in equipment",
     "Ammo": "Ammunition",
     "Petegg": "A pet egg",
     "Petarmor": "A pet accessory",
