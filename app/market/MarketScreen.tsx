@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 
-import { CategoryTiles } from '@/components/market/CategoryTiles';
+import { CategoryTiles } from '@/components/catalog/CategoryTiles';
 import { FilterBar, RemovableChip } from '@/components/market/FilterBar';
 import { ListingResults } from '@/components/market/ListingResults';
 import { MarketOverview } from '@/components/market/MarketOverview';

@@ -5,11 +5,11 @@ import { Screen } from '@/components/navigation/Screen';
 import { ScrollBody } from '@/components/navigation/ScrollBody';
 import { HistoryHeader, HistorySummary } from '@/components/prices/HistorySummary';
 import { PriceChart } from '@/components/prices/PriceChart';
+import { VariantPicker } from '@/components/prices/VariantPicker';
 import { WatchButton } from '@/components/prices/WatchButton';
 import { AdBanner } from '@/components/ui/AdBanner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -17,43 +17,11 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { useOpenAlertEditor } from '@/hooks/useOpenAlertEditor';
-import { usePriceHistory, type HistoryDays, type PriceVariant } from '@/hooks/usePriceHistory';
+import { usePriceHistory, type HistoryDays } from '@/hooks/usePriceHistory';
 import { t } from '@/lib/i18n';
 
 const PERIODS: HistoryDays[] = [7, 30, 90];
 const MIN_CHART_POINTS = 2;
-
-function formatVariant({ refine, hasCards }: PriceVariant): string {
-  return t(hasCards ? 'market.history.withCards' : 'market.history.withoutCards', { refine });
-}
-
-interface VariantPickerProps {
-  variants: PriceVariant[];
-  value: PriceVariant;
-  onChange: (variant: PriceVariant) => void;
-}
-
-function VariantPicker({ variants, value, onChange }: VariantPickerProps) {
-  const selectedLabel = formatVariant(value);
-  const isListed = variants.some((variant) => formatVariant(variant) === selectedLabel);
-  const options = isListed ? variants : [value, ...variants];
-  if (options.length === 1 && value.refine === 0 && !value.hasCards) return null;
-  return (
-    <ChipRow>
-      {options.map(({ refine, hasCards }) => {
-        const label = formatVariant({ refine, hasCards });
-        return (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={label === selectedLabel}
-            onPress={() => onChange({ refine, hasCards })}
-          />
-        );
-      })}
-    </ChipRow>
-  );
-}
 
 export function PriceHistoryScreen({ route, navigation }: ScreenProps<'PriceHistory'>) {
   const { server, itemId, refine = 0, hasCards = false } = route.params;

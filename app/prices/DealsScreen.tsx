@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { CategoryTiles } from '@/components/market/CategoryTiles';
+import { CategoryTiles } from '@/components/catalog/CategoryTiles';
 import { renderListingRow } from '@/components/market/ListingRow';
 import { Screen } from '@/components/navigation/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -72,7 +72,12 @@ function ListingRowContent({ listing }: { listing: Listing }) {
           <Text variant="caption" color="textMuted" numberOfLines={1} className="shrink">
             {stallTitle || t('market.listing.untitledStall')}
           </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={1} className="-ml-1 max-w-[40%]">
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            className="-ml-1 max-w-[40%] shrink-0"
+          >
             {map && `· ${formatMapName(map)}`}
           </Text>
           <Text variant="caption" color="textMuted" className="ml-auto shrink-0">

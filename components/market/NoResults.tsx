@@ -67,7 +67,7 @@ export function NoResults({
   return (
     <EmptyState
       icon="search"
-      title={t('market.noResults')}
+      title={t(correctionAction ? 'market.noFilteredResults' : 'market.noResults')}
       message={correctionAction ? undefined : t('market.noResultsHint')}
       action={correctionAction ?? alertAction}
     />

@@ -30,6 +30,8 @@ async function captureRequestStates(page: Page, name: string, url: string, apiPa
   await page.goto(url);
   await expect(page.getByRole('progressbar').filter({ visible: true }).first()).toBeVisible();
   await captureScreen(page, `${name}-loading`);
+  // Restoring the API answers the stalled requests, which an open app would cache.
+  await page.goto('about:blank');
   await restoreApi(page);
   await failApi(page, apiPattern);
   await page.goto(url);

@@ -36,7 +36,8 @@ export function listActiveFilters(filters: SearchFilters): ActiveFilter[] {
   if (enchant)
     addFilter(t('market.filters.enchantChip', { name: enchant }), { enchant: undefined });
   if (minRefine > 0 || maxRefine < MAX_REFINE) {
-    const label = t('market.filters.refineChip', { min: minRefine, max: maxRefine });
+    const labelName = minRefine === maxRefine ? 'exactRefineChip' : 'refineChip';
+    const label = t(`market.filters.${labelName}`, { min: minRefine, max: maxRefine });
     addFilter(label, { minRefine: undefined, maxRefine: undefined });
   }
   if (minPrice) {
