@@ -46,7 +46,7 @@ export async function findUsedPort(ports: Ports): Promise<number | undefined> {
 function checkServerPackages(): void {
   const { status } = spawnSync(PYTHON, ['-c', 'import aiosmtpd, fastapi, stallwatch']);
   if (status !== 0) {
-    throw new SetupError("The server's packages are missing. Run `poetry -C server install`.");
+    throw new SetupError('Server packages are missing. Run `poetry -C "$PWD/server" install`.');
   }
 }
 

@@ -6,6 +6,7 @@ from random import Random
 
 from dev.fakes.stall_site import vocabulary
 from dev.fakes.stall_site.items import (
+    POPULAR_ITEM_WEIGHTS,
     get_listed_name,
     get_listing_weight,
     is_refinable,
@@ -24,7 +25,7 @@ MAX_PRICE = 1_000_000_000
 MAX_SLOTTED_CARD_PRICE = 10_000_000
 REFINE_WEIGHTS = {0: 56, 4: 12, 5: 7, 6: 5, 7: 14, 8: 3, 9: 2, 10: 1}
 JOKE_PRICES = (1, 99_999_999, 777_777_777)
-JOKE_PRICE_RATE = 0.006
+JOKE_PRICE_RATE = 0.01
 DEAL_RATE = 0.035
 BUYING_STALL_RATE = 0.06
 
@@ -107,7 +108,7 @@ class StallGenerator:
         elif item.category is not ItemCategory.CARD:
             max_quantity = min(500, max(2, 3_000_000 // listing.price))
             listing = replace(listing, quantity=self._random.randint(1, max_quantity))
-        return replace(listing, price=self._vary_price(listing.price))
+        return replace(listing, price=self._vary_price(listing.price, item))
 
     def _add_refine(self, listing: StallListing, item: ItemRecord) -> StallListing:
         if not is_refinable(item):
@@ -152,9 +153,10 @@ class StallGenerator:
         card = self._random.choices(cards, list(map(get_listing_weight, cards)))[0]
         return [card] * self._random.randint(1, item.slots)
 
-    def _vary_price(self, price: int) -> int:
+    def _vary_price(self, price: int, item: ItemRecord) -> int:
         roll = self._random.random()
-        if roll < JOKE_PRICE_RATE:
+        # Only an item with many listings lets the server recognize a joke price as an outlier.
+        if roll < JOKE_PRICE_RATE and item.id in POPULAR_ITEM_WEIGHTS and not _is_equipment(item):
             return self._random.choice(JOKE_PRICES)
         is_deal = roll < JOKE_PRICE_RATE + DEAL_RATE
         factor = (
