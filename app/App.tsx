@@ -1,6 +1,7 @@
 import '@/global.css';
 
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -21,15 +22,21 @@ import { useConfirmationStore } from '@/stores/confirmation';
 
 function AppContent() {
   const queryClient = useQueryClient();
+  const [hasCrashed, setHasCrashed] = useState(false);
   const isConfirming = useConfirmationStore((state) => state.pending !== null);
   // During render, because the children call `t` in this same pass.
   setLocale(useLocale());
 
+  // Cached data or the launch link may be what failed to render, so a restart uses neither.
+  function prepareRestart(): void {
+    queryClient.clear();
+    setHasCrashed(true);
+  }
+
   return (
-    // Cached data may be what failed to render, so the restart begins without it.
-    <ErrorBoundary onReset={() => queryClient.clear()}>
+    <ErrorBoundary onReset={prepareRestart}>
       <View className="flex-1" aria-hidden={isConfirming}>
-        <RootNavigator>
+        <RootNavigator ignoresLaunchLink={hasCrashed}>
           <AppEffects />
         </RootNavigator>
       </View>

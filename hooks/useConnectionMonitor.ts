@@ -19,7 +19,8 @@ export function useConnectionMonitor(): void {
     // The API client reports availability, so NetInfo's own probe of a third party stays off.
     NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, reachabilityShouldRun: () => false });
     return NetInfo.addEventListener(({ isConnected }) =>
-      useConnectionStore.setState({ hasNetwork: isConnected !== false }),
+      // A new network may reach the server, and the next request tells.
+      useConnectionStore.setState({ hasNetwork: isConnected !== false, isServerAvailable: true }),
     );
   }, [apiUrl]);
 

@@ -72,8 +72,14 @@ const NAVIGATION_THEMES = {
   dark: createNavigationTheme('dark'),
 };
 
-/** `children` mount once navigation is ready, so their effects can navigate. */
-export function RootNavigator({ children }: { children: ReactNode }) {
+interface RootNavigatorProps {
+  /** Opens Home even if a deep link launched the app. */
+  ignoresLaunchLink: boolean;
+  /** They mount once navigation is ready, so their effects can navigate. */
+  children: ReactNode;
+}
+
+export function RootNavigator({ ignoresLaunchLink, children }: RootNavigatorProps) {
   const { scheme } = useTheme();
   const locale = useLocale();
   const [isReady, setIsReady] = useState(false);
@@ -90,6 +96,7 @@ export function RootNavigator({ children }: { children: ReactNode }) {
     <NavigationContainer
       ref={navigationRef}
       linking={LINKING}
+      initialState={ignoresLaunchLink ? { routes: [{ name: 'Home' }] } : undefined}
       theme={NAVIGATION_THEMES[scheme]}
       onReady={() => setIsReady(true)}
     >

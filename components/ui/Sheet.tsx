@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '@/components/ui/FormScrollView';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
@@ -62,12 +63,9 @@ export function Sheet({ title, onClose, children, footer, hasList }: SheetProps)
             {hasList ? (
               <View className="flex-1 gap-3 px-4">{children}</View>
             ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-3 px-4 pb-1"
-              >
+              <FormScrollView contentContainerClassName="gap-3 px-4 pb-1">
                 {children}
-              </ScrollView>
+              </FormScrollView>
             )}
             {footer && <View className="flex-row gap-2.5 px-4 pt-3">{footer}</View>}
           </View>
