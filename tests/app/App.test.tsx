@@ -7,7 +7,11 @@ import { createServices } from '@/tests/support/renderScreen';
 
 jest.mock('@/lib/api/signalSocket', () => ({ openSignalSocket: () => () => {} }));
 
-afterEach(() => jest.restoreAllMocks());
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 it('reads no catalog asset before the first screen', async () => {
   installFakeApi({ 'GET /listings': buildSearchPage([buildListing()]) });
