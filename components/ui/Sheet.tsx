@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -27,9 +28,12 @@ export interface SheetProps {
 export function Sheet({ title, onClose, children, footer, hasList }: SheetProps) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // A modal would cover the sign-in screen that an expired session pushes.
+  const isFocused = useIsFocused();
   return (
     <Modal
       transparent
+      visible={isFocused}
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
