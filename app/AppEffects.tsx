@@ -3,6 +3,7 @@ import { useAccountLocaleSync } from '@/hooks/useAccount';
 import { useConnectionMonitor } from '@/hooks/useConnectionMonitor';
 import { useImageCacheCleanup } from '@/hooks/usePostImages';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
+import { useLiveRecruits } from '@/hooks/useRecruits';
 import { useSaveLifecycle } from '@/hooks/useSaves';
 import { useSignalSocket } from '@/hooks/useSignals';
 
@@ -16,6 +17,7 @@ export function AppEffects() {
 
   useSignalSocket();
   usePushRegistration();
+  useLiveRecruits();
 
   return <PushMessageHost />;
 }

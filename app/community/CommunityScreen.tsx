@@ -3,18 +3,19 @@ import { useState } from 'react';
 import { BoardList } from '@/components/community/BoardList';
 import { SignInPrompt } from '@/components/community/SignInPrompt';
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { RecruitList } from '@/components/recruitment/RecruitList';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { BOARDS, type Board } from '@/lib/community/types';
 import { t } from '@/lib/i18n';
 import { useUserId } from '@/stores/session';
 
-type Section = Board;
+type Section = 'recruitment' | Board;
 
-const SECTIONS: Section[] = BOARDS;
+const SECTIONS: Section[] = ['recruitment', ...BOARDS];
 
 export function CommunityScreen() {
   const userId = useUserId();
-  const [selectedSection, setSelectedSection] = useState<Section>('free');
+  const [selectedSection, setSelectedSection] = useState<Section>('recruitment');
 
   if (!userId) {
     return (
@@ -38,7 +39,11 @@ export function CommunityScreen() {
   );
   return (
     <TabScreen title={t('common.tabs.community')} header={sectionChips}>
-      <BoardList key={selectedSection} board={selectedSection} />
+      {selectedSection === 'recruitment' ? (
+        <RecruitList />
+      ) : (
+        <BoardList key={selectedSection} board={selectedSection} />
+      )}
     </TabScreen>
   );
 }

@@ -1,0 +1,88 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { RecruitDetailScreen } from '@/app/recruitment/RecruitDetailScreen';
+import { RecruitEditorScreen } from '@/app/recruitment/RecruitEditorScreen';
+import { RecruitList } from '@/components/recruitment/RecruitList';
+import { useConnectionStore } from '@/stores/connection';
+import { buildAccount } from '@/tests/support/accounts';
+import { createErrorReply, installFakeApi, type FakeApi } from '@/tests/support/fakeApi';
+import { buildJoinRequest, buildRecruit } from '@/tests/support/recruits';
+import { renderScreen, TEST_USER_ID } from '@/tests/support/renderScreen';
+
+const DETAIL_OPTIONS = { isSignedIn: true, params: { recruitId: 'recruit-1' } };
+const OWN_RECRUIT = buildRecruit({ author: { id: TEST_USER_ID, nickname: 'Mirelle' } });
+
+let api: FakeApi;
+
+beforeEach(() => {
+  api = installFakeApi({
+    'GET /me': buildAccount(),
+    'GET /recruits': { items: [buildRecruit()], nextCursor: null },
+    'GET /recruits/recruit-1': buildRecruit(),
+    'GET /recruits/recruit-1/join-requests': { items: [buildJoinRequest()], nextCursor: null },
+  });
+});
+
+it('filters the list by the selected server and the chosen kind', async () => {
+  renderScreen(RecruitList, { isSignedIn: true });
+  await screen.findByText('1 slot left');
+  api.routes['GET /recruits'] = { items: [], nextCursor: null };
+
+  await userEvent.press(screen.getByRole('button', { name: 'Kind: Party and guild' }));
+  await userEvent.press(screen.getByRole('radio', { name: 'Guild' }));
+
+  await screen.findByText('Nothing matches these filters');
+  expect(api.requests.at(-1)?.query).toEqual({ server: 'RO', kind: 'guild' });
+});
+
+it('disables "Request to join" while offline', async () => {
+  renderScreen(RecruitDetailScreen, DETAIL_OPTIONS);
+  await screen.findByText('Glast Heim tonight');
+
+  act(() => useConnectionStore.setState({ hasNetwork: false }));
+
+  expect(screen.getByRole('button', { name: 'Request to join' })).toBeDisabled();
+});
+
+it('shows the full state after an accept loses the last slot', async () => {
+  api.routes['GET /recruits/recruit-1'] = OWN_RECRUIT;
+  api.routes['PATCH /join-requests/request-1'] = createErrorReply(409, 'recruit_full');
+  renderScreen(RecruitDetailScreen, DETAIL_OPTIONS);
+  const acceptButton = await screen.findByRole('button', { name: 'Accept' });
+  api.routes['GET /recruits/recruit-1'] = { ...OWN_RECRUIT, state: 'full', filled: 2 };
+
+  await userEvent.press(acceptButton);
+
+  expect(await screen.findByText('The last slot was just taken.')).toBeOnTheScreen();
+  expect(await screen.findByText('Full')).toBeOnTheScreen();
+});
+
+it("opens the name check for an applicant's character", async () => {
+  api.routes['GET /recruits/recruit-1'] = OWN_RECRUIT;
+  const { navigations } = renderScreen(RecruitDetailScreen, DETAIL_OPTIONS);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Check a name' }));
+
+  expect(navigations).toMatchObject([
+    { name: 'NameCheck', params: { name: 'Kestrel', server: 'RO' } },
+  ]);
+});
+
+it('retries a failed post with the same input and idempotency key', async () => {
+  api.routes['POST /recruits'] = createErrorReply(503, 'service_unavailable');
+  const { navigations } = renderScreen(RecruitEditorScreen, { isSignedIn: true });
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Sphinx runs');
+  fireEvent.changeText(screen.getByLabelText('Contact character'), 'Kestrel');
+  await userEvent.press(screen.getByRole('button', { name: 'Post recruitment' }));
+  await screen.findByText(/having trouble/);
+  api.routes['POST /recruits'] = OWN_RECRUIT;
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Post recruitment', busy: false }),
+  );
+
+  await waitFor(() => expect(navigations).toMatchObject([{ name: 'RecruitDetail' }]));
+  const [firstPost, secondPost] = api.requests.filter(({ route }) => route === 'POST /recruits');
+  expect(firstPost?.body.idempotencyKey).toBeDefined();
+  expect(secondPost?.body).toEqual(firstPost?.body);
+});
