@@ -1,13 +1,12 @@
 import {
   useInfiniteQuery,
-  useMutation,
-  useQueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from '@tanstack/react-query';
 
 import { useAccountScope } from '@/hooks/useAccountScope';
+import { useCommunityMutation } from '@/hooks/useCommunityMutation';
 import { useApi } from '@/hooks/useServices';
 import { unwrapResponse, type Schemas } from '@/lib/api/client';
 import { CURSOR_PAGING, type Page } from '@/lib/api/paging';
@@ -26,11 +25,7 @@ export function useBlockedUsers(): UseInfiniteQueryResult<InfiniteData<Page<Sche
 
 export function useUnblockUser(): UseMutationResult<unknown, Error, string> {
   const api = useApi();
-  const queryClient = useQueryClient();
-  const { accountKey } = useAccountScope();
-  return useMutation({
-    mutationFn: (id) => unwrapResponse(api.DELETE('/blocks/{id}', { params: { path: { id } } })),
-    // The user's content returns to every list.
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: accountKey }),
-  });
+  return useCommunityMutation((id) =>
+    unwrapResponse(api.DELETE('/blocks/{id}', { params: { path: { id } } })),
+  );
 }

@@ -50,6 +50,15 @@ export function CodeInput({ ref, hasError, onChange }: CodeInputProps) {
     if (code && /[^0-9a-z]/i.test(text)) cells.current?.setValue(code);
   }
 
+  /** The library throws on Backspace in a cell that follows one that was never filled. */
+  function keepFocusBeforeGap(): void {
+    const inputs = cells.current?.inputs ?? [];
+    const firstEmptyIndex = joinedText.current.length;
+    if (inputs.findIndex((input) => input.isFocused()) > firstEmptyIndex) {
+      inputs[firstEmptyIndex]?.focus();
+    }
+  }
+
   return (
     <OtpTextInput
       ref={cells}
@@ -64,6 +73,7 @@ export function CodeInput({ ref, hasError, onChange }: CodeInputProps) {
       handleTextChange={handleJoinedText}
       handleCellTextChange={handleCellText}
       onChange={(event) => handleRawText(event.nativeEvent.text)}
+      onFocus={() => requestAnimationFrame(keepFocusBeforeGap)}
       tintColor={hasError ? colors.negative : colors.text}
       offTintColor={hasError ? colors.negative : colors.borderStrong}
       containerStyle={styles.row}

@@ -1,29 +1,28 @@
 import { ActivityIndicator, View } from 'react-native';
 
+import { formatBanEnd } from '@/components/community/BannedNotice';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { useAccount } from '@/hooks/useAccount';
 import { useDeleteAccount, useSignOut } from '@/hooks/useAuthentication';
+import { useBanEnd } from '@/hooks/useCanWrite';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/lib/i18n';
-import { formatDateTime } from '@/lib/time';
 import { requestConfirmation } from '@/stores/confirmation';
 import { useIsOffline } from '@/stores/connection';
-import { endSession, getSessionToken } from '@/stores/session';
-import { showErrorToast, showToast } from '@/stores/toast';
+import { endSession } from '@/stores/session';
+import { showOutcomeToast } from '@/stores/toast';
 
 /** "Sign out" and "Delete my data". */
 export function SessionRows() {
   const { tokenStore } = useServices();
   const { colors } = useTheme();
   const isOffline = useIsOffline();
-  const bannedUntil = useAccount().data?.bannedUntil;
+  const bannedUntil = useBanEnd();
   const signOut = useSignOut();
   const deletion = useDeleteAccount();
   const isBusy = signOut.isPending || deletion.isPending;
 
   async function offerLocalSignOut(): Promise<void> {
-    if (!getSessionToken()) return;
     const isConfirmed = await requestConfirmation({
       title: t('account.signOut.failedTitle'),
       message: t('account.signOut.failedMessage'),
@@ -35,7 +34,7 @@ export function SessionRows() {
   async function confirmDeletion(): Promise<void> {
     const paragraphs = [t('account.deletion.removed'), t('account.deletion.kept')];
     if (bannedUntil) {
-      paragraphs.push(t('account.deletion.banRemains', { time: formatDateTime(bannedUntil) }));
+      paragraphs.push(t('account.deletion.banRemains', { time: formatBanEnd(bannedUntil) }));
     }
     const isConfirmed = await requestConfirmation({
       title: t('account.deletion.title'),
@@ -43,11 +42,7 @@ export function SessionRows() {
       confirmLabel: t('account.deletion.confirm'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    // Success unmounts these rows, which would drop the callbacks of `mutate`.
-    await deletion
-      .mutateAsync()
-      .then(() => showToast({ message: t('account.deletion.done') }), showErrorToast);
+    if (isConfirmed) await showOutcomeToast(deletion.mutateAsync(), t('account.deletion.done'));
   }
 
   function renderProgress(isPending: boolean) {
