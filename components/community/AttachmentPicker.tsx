@@ -16,7 +16,7 @@ import type { PostImage } from '@/lib/community/types';
 import { t } from '@/lib/i18n';
 import { showToast } from '@/stores/toast';
 
-const TILE_CLASSES = 'h-20 w-20 overflow-hidden rounded-control';
+const TILE_CLASSES = 'h-[76px] w-[76px] overflow-hidden rounded-control';
 
 interface AttachmentPickerProps {
   images: PostImage[];

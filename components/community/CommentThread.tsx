@@ -51,7 +51,7 @@ export function CommentThread({ post, query }: CommentThreadProps) {
           onPress={() => query.fetchNextPage()}
         />
       )}
-      {query.data && comments.length === 0 && (
+      {query.data && comments.length === 0 && post.state === 'visible' && (
         <Text color="textMuted">{t('community.comments.empty')}</Text>
       )}
       {comments.map((comment) => (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { CharacterName } from '@/components/community/CharacterName';
 import { PostCard, PostCardSkeleton } from '@/components/community/PostCard';
 import { PostOptionsSheet } from '@/components/community/PostOptionsSheet';
 import { Button } from '@/components/ui/Button';
@@ -88,7 +89,7 @@ function ReportSummary({
             ? t('community.nameCheck.reports', { count: reportCount })
             : t('community.nameCheck.noReports')}
         </Text>
-        <Text variant="bodyStrong">{`${name} · ${server}`}</Text>
+        <CharacterName name={`${name} · ${server}`} />
         <Text variant="caption">
           {t(`community.nameCheck.${hasReports ? 'reportsHint' : 'noReportsHint'}`)}
         </Text>

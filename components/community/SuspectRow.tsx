@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { CharacterName } from '@/components/community/CharacterName';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +14,7 @@ export function SuspectRow({ post: { suspectName, server } }: { post: Post }) {
     <View className="flex-row items-center gap-2 rounded-control bg-warningSurface px-3 py-2">
       <Icon name="warning-outline" size={18} />
       <View className="flex-1">
-        <Text variant="bodyStrong">{suspectName}</Text>
+        <CharacterName name={suspectName} />
         <Text variant="caption">{t('community.post.unverified')}</Text>
       </View>
       <Badge tone="dark" label={server} />

@@ -149,7 +149,7 @@ export const community = {
       one: '%{count} report on a look-alike name',
       other: '%{count} reports on look-alike names',
     },
-    lookAlikeHint: 'A different character, spelled with I, l or 1, or O or 0, swapped.',
+    lookAlikeHint: 'Other characters, whose names swap I, l and 1, or O and 0.',
     report: 'Report this character',
   },
   errors: {
