@@ -15,7 +15,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from stallwatch.catalog.models import ItemCategory
 from stallwatch.game_server import GameServer
 from stallwatch.market.baselines import build_baseline_join
-from stallwatch.market.bulk_sql import build_any_condition, get_table, insert_rows
+from stallwatch.market.bulk_sql import (
+    FORCE_CUSTOM_PLANS,
+    build_any_condition,
+    get_table,
+    insert_rows,
+)
 from stallwatch.market.matching import get_normalized_names
 from stallwatch.market.models import (
     Listing,
@@ -127,6 +132,7 @@ async def claim_match_batch(session: AsyncSession, *, limit: int) -> MatchBatch:
 async def _fetch_candidates(
     session: AsyncSession, server: GameServer, previous_by_id: Mapping[str, ListingValues | None]
 ) -> list[ListingCandidate]:
+    await session.execute(select(FORCE_CUSTOM_PLANS))
     rows = await session.execute(
         select(Listing, PriceBaseline.reference_price)
         .outerjoin(PriceBaseline, build_baseline_join(Listing))

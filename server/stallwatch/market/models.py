@@ -6,7 +6,6 @@ from typing import Annotated, Any, TypedDict
 
 from sqlalchemy import (
     BigInteger,
-    ForeignKeyConstraint,
     Identity,
     Index,
     Integer,
@@ -36,12 +35,6 @@ EAGER_AUTOVACUUM = {
 }
 
 
-def _reference_listing() -> ForeignKeyConstraint:
-    return ForeignKeyConstraint(
-        ["server", "listing_id"], ["listings.server", "listings.id"], ondelete="CASCADE"
-    )
-
-
 class StoredCard(TypedDict):
     item_id: int | None
     name: str
@@ -57,11 +50,12 @@ class Sighting(Base):
     """The last sighting of a live listing.
 
     Every crawl rewrites these rows. They are narrow, and half of each page is free, so the updates
-    stay in place and neither this table nor `listings` grows.
+    stay in place and neither this table nor `listings` grows. It has no foreign key: PostgreSQL
+    would check one row by row, with a plan cached while `listings` was still small.
     """
 
     __tablename__ = "sightings"
-    __table_args__ = (_reference_listing(), {"postgresql_with": {"fillfactor": 45}})
+    __table_args__ = ({"postgresql_with": {"fillfactor": 45}},)
 
     server: Mapped[GameServer] = mapped_column(primary_key=True)
     listing_id: Mapped[SourceId] = mapped_column(primary_key=True)

@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from stallwatch.clock import get_current_time
 from stallwatch.game_server import GameServer
 from stallwatch.market import pricing
-from stallwatch.market.bulk_sql import build_any_condition, synchronize_rows
+from stallwatch.market.bulk_sql import FORCE_CUSTOM_PLANS, build_any_condition, synchronize_rows
 from stallwatch.market.models import DailyPrice, Listing, PricePoint, PricePointTask
 from stallwatch.market.write_lock import lock_market
 
@@ -56,6 +56,7 @@ async def finalize_past_days(
 async def _write_price_points(
     session: AsyncSession, server: GameServer, day: date, item_ids: Collection[int]
 ) -> None:
+    await session.execute(select(FORCE_CUSTOM_PLANS))
     # A seller who reprices may get a new listing id. The old listing is recognized by having
     # disappeared before that seller's latest identical item appeared, and is not counted.
     latest_arrival = func.max(Listing.first_seen_at).over(
