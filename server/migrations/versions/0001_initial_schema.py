@@ -483,6 +483,19 @@ def upgrade() -> None:
         op.f("ix_search_names_server_item_id"), "search_names", ["server", "item_id"], unique=False
     )
     op.create_table(
+        "sightings",
+        sa.Column(
+            "server",
+            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("listing_id", sa.Text(collation="C"), nullable=False),
+        sa.Column("seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fingerprint", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("server", "listing_id", name=op.f("pk_sightings")),
+        postgresql_with={"fillfactor": 45},
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email_hash", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -862,25 +875,6 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_saves_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "kind", "id", name=op.f("pk_saves")),
-    )
-    op.create_table(
-        "sightings",
-        sa.Column(
-            "server",
-            sa.Enum("RO", "RoZ", name="gameserver", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("listing_id", sa.Text(collation="C"), nullable=False),
-        sa.Column("seen_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("fingerprint", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["server", "listing_id"],
-            ["listings.server", "listings.id"],
-            name=op.f("fk_sightings_server_listing_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("server", "listing_id", name=op.f("pk_sightings")),
-        postgresql_with={"fillfactor": 45},
     )
     op.create_table(
         "alert_events",
