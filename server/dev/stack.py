@@ -30,6 +30,7 @@ READY_LINE = "The server is ready."
 LOCAL_DIRECTORY = Path(__file__).parents[2] / ".local"
 STALLWATCH_COMMAND = str(Path(sys.executable).with_name("stallwatch"))
 LOOPBACK = "127.0.0.1"
+EXIT_TIMEOUT_SECONDS = 30
 
 
 class Ports(ApiModel):
@@ -78,7 +79,11 @@ async def run_process(
     finally:
         with suppress(ProcessLookupError):
             process.terminate()
-        await process.wait()
+        try:
+            await asyncio.wait_for(process.wait(), EXIT_TIMEOUT_SECONDS)
+        except TimeoutError:
+            process.kill()
+            await process.wait()
 
 
 async def wait_until_listening(*ports: int) -> None:
@@ -160,6 +165,8 @@ def main(
         bool, typer.Option(help="Use a throwaway database, a frozen market and loopback only.")
     ] = False,
 ) -> None:
+    # A shell starts a background process with SIGINT ignored.
+    signal.signal(signal.SIGINT, signal.default_int_handler)
     signal.signal(signal.SIGTERM, lambda *_: signal.raise_signal(signal.SIGINT))
     try:
         with suppress(KeyboardInterrupt):

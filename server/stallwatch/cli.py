@@ -62,6 +62,14 @@ def _check_address(host: str, port: int) -> None:
         _exit_with_message(f"Cannot listen on --host {host} --port {port}: {error.strerror}")
 
 
+async def _run_worker_until_signal(settings: Settings) -> None:
+    task = asyncio.create_task(run_worker(settings))
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(signal_number, task.cancel)
+    with suppress(asyncio.CancelledError):
+        await task
+
+
 @cli.command()
 def migrate() -> None:
     """Upgrade the schema, and load the starter catalog unless a full one was imported."""
@@ -93,6 +101,8 @@ def serve(
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
         timeout_graceful_shutdown=5,
+        # With the default of 5 s, a busy host kills each process of --workers while it starts.
+        timeout_worker_healthcheck=60,
     )
 
 
@@ -102,9 +112,7 @@ def worker() -> None:
     settings = Settings()
     validate_source_settings(settings)
     asyncio.run(_check_database(settings.database_url))
-    signal.signal(signal.SIGTERM, lambda *_: signal.raise_signal(signal.SIGINT))
-    with suppress(KeyboardInterrupt):
-        asyncio.run(run_worker(settings))
+    asyncio.run(_run_worker_until_signal(settings))
 
 
 @cli.command()
