@@ -1,10 +1,10 @@
 """Events without a rule. `actor_id` is the user whose action the recipient is told about."""
 
+from collections.abc import Callable
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
 
 from stallwatch.accounts.authors import is_not_blocked
 from stallwatch.accounts.models import User
@@ -12,6 +12,12 @@ from stallwatch.alerts.event_writer import NewEvent, store_events
 from stallwatch.alerts.messages import MESSAGES, Messages
 from stallwatch.alerts.models import AlertEventKind, AlertReferenceType
 from stallwatch.game_server import GameServer
+
+_SETTING_AND_REFERENCE_TYPE = {
+    AlertEventKind.COMMENT: (User.notify_on_comment, AlertReferenceType.POST),
+    AlertEventKind.JOIN_REQUEST: (User.notify_on_join_request, AlertReferenceType.RECRUIT),
+    AlertEventKind.JOIN_ANSWER: (User.notify_on_join_answer, AlertReferenceType.RECRUIT),
+}
 
 
 async def notify_comment(
@@ -23,20 +29,15 @@ async def notify_comment(
     post_title: str,
     comment_body: str,
 ) -> None:
-    messages = await _find_messages(session, recipient_id, actor_id, User.notify_on_comment)
-    if messages is None:
-        return
-    event = NewEvent(
-        user_id=recipient_id,
-        actor_id=actor_id,
-        kind=AlertEventKind.COMMENT,
-        server=None,
-        ref_type=AlertReferenceType.POST,
-        ref_id=str(post_id),
-        title=messages.comment_title.format(post_title=post_title),
+    await _notify_user(
+        session,
+        recipient_id,
+        actor_id,
+        AlertEventKind.COMMENT,
+        post_id,
+        format_title=lambda messages: messages.comment_title.format(post_title=post_title),
         body=comment_body,
     )
-    await store_events(session, events=[event])
 
 
 async def notify_join_request(
@@ -49,20 +50,16 @@ async def notify_join_request(
     server: GameServer,
     character_name: str,
 ) -> None:
-    messages = await _find_messages(session, recipient_id, actor_id, User.notify_on_join_request)
-    if messages is None:
-        return
-    event = NewEvent(
-        user_id=recipient_id,
-        actor_id=actor_id,
-        kind=AlertEventKind.JOIN_REQUEST,
-        server=server,
-        ref_type=AlertReferenceType.RECRUIT,
-        ref_id=str(recruit_id),
-        title=messages.join_request_title.format(character_name=character_name),
+    await _notify_user(
+        session,
+        recipient_id,
+        actor_id,
+        AlertEventKind.JOIN_REQUEST,
+        recruit_id,
+        format_title=lambda messages: messages.join_request_title.format(name=character_name),
         body=recruit_title,
+        server=server,
     )
-    await store_events(session, events=[event])
 
 
 async def notify_join_answer(
@@ -75,26 +72,33 @@ async def notify_join_answer(
     server: GameServer,
     is_accepted: bool,
 ) -> None:
-    messages = await _find_messages(session, recipient_id, actor_id, User.notify_on_join_answer)
-    if messages is None:
-        return
-    event = NewEvent(
-        user_id=recipient_id,
-        actor_id=actor_id,
-        kind=AlertEventKind.JOIN_ANSWER,
-        server=server,
-        ref_type=AlertReferenceType.RECRUIT,
-        ref_id=str(recruit_id),
-        title=messages.join_accepted_title if is_accepted else messages.join_declined_title,
+    await _notify_user(
+        session,
+        recipient_id,
+        actor_id,
+        AlertEventKind.JOIN_ANSWER,
+        recruit_id,
+        format_title=lambda messages: (
+            messages.join_accepted_title if is_accepted else messages.join_declined_title
+        ),
         body=recruit_title,
+        server=server,
     )
-    await store_events(session, events=[event])
 
 
-async def _find_messages(
-    session: AsyncSession, recipient_id: UUID, actor_id: UUID, setting: InstrumentedAttribute[bool]
-) -> Messages | None:
-    """Return the messages in the recipient's language, or None if no notification is due."""
+async def _notify_user(
+    session: AsyncSession,
+    recipient_id: UUID,
+    actor_id: UUID,
+    kind: AlertEventKind,
+    reference_id: UUID,
+    *,
+    format_title: Callable[[Messages], str],
+    body: str,
+    server: GameServer | None = None,
+) -> None:
+    """Store the event, unless the recipient is the actor, blocked them or turned `kind` off."""
+    setting, reference_type = _SETTING_AND_REFERENCE_TYPE[kind]
     locale = await session.scalar(
         select(User.locale).where(
             User.id == recipient_id,
@@ -103,4 +107,16 @@ async def _find_messages(
             is_not_blocked(actor_id, viewer_id=recipient_id),
         )
     )
-    return MESSAGES[locale] if locale else None
+    if locale is None:
+        return
+    event = NewEvent(
+        user_id=recipient_id,
+        actor_id=actor_id,
+        kind=kind,
+        server=server,
+        ref_type=reference_type,
+        ref_id=str(reference_id),
+        title=format_title(MESSAGES[locale]),
+        body=body,
+    )
+    await store_events(session, events=[event])
