@@ -4,13 +4,16 @@ from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
-from stallwatch.alerts.models import AlertEventKind, AlertReferenceType
+from stallwatch.accounts.models import User
+from stallwatch.alerts.models import AlertEventKind, AlertReferenceType, AlertRule
 from stallwatch.catalog.models import ItemCategory
 from stallwatch.clock import get_current_time
 from stallwatch.game_server import GameServer
+from stallwatch.market.bulk_sql import build_any_condition
 from stallwatch.signals import Channel, publish_signal
 
 # 200 ids and their commas fit NOTIFY's 8,000-byte payload.
@@ -31,18 +34,10 @@ class NewEvent(NamedTuple):
     category: ItemCategory | None = None
 
 
-# The row locks hold off a concurrent deletion. A user, rule or device that is already gone is
-# left out, where its foreign key would fail the whole batch. Outbox entries are locked in the
-# order that `outbox.record_push_results` uses, so the two cannot deadlock.
+# The lock on devices holds off a concurrent sign-out. Outbox entries are locked in the order that
+# `outbox.record_push_results` uses, so the two cannot deadlock.
 _STORE_EVENTS = text("""
-    WITH recipients AS MATERIALIZED (
-        SELECT id FROM users WHERE id IN (SELECT unnest(CAST(:user_id AS uuid[]))) FOR KEY SHARE
-    ), rules AS MATERIALIZED (
-        SELECT id FROM alert_rules
-        WHERE id IN (SELECT unnest(CAST(:rule_id AS uuid[])))
-            AND user_id IN (SELECT id FROM recipients)
-        FOR KEY SHARE
-    ), inserted AS (
+    WITH inserted AS (
         INSERT INTO alert_events (
             user_id, kind, server, ref_type, ref_id, title, body, rule_id, actor_id, icon, category,
             id, created_at, read
@@ -56,8 +51,6 @@ _STORE_EVENTS = text("""
         ) AS event (
             user_id, kind, server, ref_type, ref_id, title, body, rule_id, actor_id, icon, category
         )
-        WHERE user_id IN (SELECT id FROM recipients)
-            AND (rule_id IS NULL OR rule_id IN (SELECT id FROM rules))
         ON CONFLICT DO NOTHING
         RETURNING id, user_id, rule_id
     ), batches AS (
@@ -84,13 +77,32 @@ _STORE_EVENTS = text("""
 
 async def store_events(session: AsyncSession, *, events: Sequence[NewEvent]) -> None:
     """Store `events` and queue their pushes. A repeated (rule, reference) pair is ignored."""
+    user_ids = await _lock_existing_rows(session, User.id, {event.user_id for event in events})
+    events = [event for event in events if event.user_id in user_ids]
+    rule_ids = await _lock_existing_rows(
+        session, AlertRule.id, {event.rule_id for event in events if event.rule_id}
+    )
+    events = [event for event in events if event.rule_id is None or event.rule_id in rule_ids]
     if not events:
         return
     arrays = dict(zip(NewEvent._fields, map(list, zip(*events, strict=True)), strict=True))
-    user_ids = (await session.scalars(_STORE_EVENTS, {**arrays, "now": get_current_time()})).all()
-    if user_ids:
+    result = await session.scalars(_STORE_EVENTS, {**arrays, "now": get_current_time()})
+    if notified_user_ids := result.all():
         await publish_signal(session, Channel.PUSH_QUEUED)
-        await publish_inbox_changed(session, user_ids=user_ids)
+        await publish_inbox_changed(session, user_ids=notified_user_ids)
+
+
+async def _lock_existing_rows(
+    session: AsyncSession, id_column: InstrumentedAttribute[UUID], ids: set[UUID]
+) -> set[UUID]:
+    """Return the `ids` that exist, and keep them from deletion until the transaction ends.
+
+    A row that was deleted since matching would fail the whole batch on its foreign key.
+    """
+    if not ids:
+        return set()
+    statement = select(id_column).where(build_any_condition(id_column, ids))
+    return set(await session.scalars(statement.with_for_update(read=True, key_share=True)))
 
 
 async def publish_inbox_changed(session: AsyncSession, *, user_ids: Iterable[UUID]) -> None:

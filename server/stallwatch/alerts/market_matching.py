@@ -14,7 +14,8 @@ from stallwatch.game_server import GameServer
 from stallwatch.market.match_queue import ListingCandidate, claim_match_batch
 from stallwatch.market.models import Megaphone
 
-BATCH_SIZE = 1000
+# Large, because each batch reads and updates the rules of popular items again.
+BATCH_SIZE = 2500
 # A line has up to 500 characters, so far more lookup keys than a listing.
 MEGAPHONES_PER_LOOKUP = 50
 
