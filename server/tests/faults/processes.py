@@ -37,9 +37,13 @@ def run_worker(settings):
 @asynccontextmanager
 async def run_api(settings):
     """Yield an HTTP client of a new API process."""
+    # A reused connection would race with Uvicorn closing it after 5 s of idleness.
+    limits = httpx.Limits(max_keepalive_connections=0)
     async with (
         harness.run_api(build_environment(settings)) as api,
-        httpx.AsyncClient(base_url=api.url, timeout=TIMEOUT_SECONDS, trust_env=False) as client,
+        httpx.AsyncClient(
+            base_url=api.url, timeout=TIMEOUT_SECONDS, trust_env=False, limits=limits
+        ) as client,
     ):
         yield client
 

@@ -41,9 +41,7 @@ async def test_api_logs_failures_without_secrets(settings, engine, session, mail
         await api.post("/auth/codes", json={"email": EMAIL})
         credentials = {"email": EMAIL, "code": mailbox.latest_codes[EMAIL]}
         async with reject_new_rows(engine, "users"):
-            failed_sign_in = await api.post(
-                "/auth/tokens", json=credentials, headers={"Connection": "close"}
-            )
+            failed_sign_in = await api.post("/auth/tokens", json=credentials)
         token = (await api.post("/auth/tokens", json=credentials)).json()["token"]
         headers = {"Authorization": f"Bearer {token}"}
         async with open_socket(api, headers), reject_new_rows(engine, "devices"):
