@@ -56,6 +56,7 @@ export function searchItems(
   { category, kind }: ItemFilters = {},
 ): ItemSummary[] {
   const text = normalizeText(query.normalize('NFKC').replace(REFINE_PATTERN, ''));
+  if (!text && !category && !kind) return [...items];
   const slotsMatch = SLOTS_PATTERN.exec(text);
   const slots = slotsMatch ? Number(slotsMatch[1]) : undefined;
   const keyword = text.replace(SLOTS_PATTERN, '').replace(/\[$/, '');
