@@ -31,7 +31,7 @@ test('database', async ({ page }) => {
   await page.getByRole('searchbox').fill('');
   await page.getByRole('tab', { name: t('catalog.sections.monsters') }).click();
   await captureWhenShown(page, 'Poring', 'database-monsters');
-  await page.getByRole('button', { name: t('catalog.filters.element') }).click();
+  await page.getByRole('button', { name: t('catalog.filters.element'), exact: true }).click();
   await captureWhenShown(page, t('catalog.filters.any'), 'database-element-sheet');
 });
 
