@@ -71,19 +71,44 @@ export function layOutTier(tree: SkillTree, tier: number): TierLayout {
   const listParentNodes = (skill: TreeSkill) =>
     listParents(skill).flatMap((parent) => placed.get(parent) ?? []);
 
+  /** A branch waits while it would overfill the next row; a lone skill, while it blocks a line. */
+  function canStartBranch(root: TreeSkill, rowSkills: TreeSkill[]): boolean {
+    if (listChildren(root).length > 0) {
+      return new Set([root, ...rowSkills].flatMap(listChildren)).size <= COLUMN_COUNT;
+    }
+    const passingLineCount = [...placed.keys()]
+      .map(listChildren)
+      .filter((children) => children.some((child) => !placed.has(child)))
+      .filter((children) => !children.some((child) => rowSkills.includes(child))).length;
+    return rowSkills.length + passingLineCount < COLUMN_COUNT;
+  }
+
   /** Continues started branches first, then starts the largest ones. Quest skills come last. */
   function selectRowSkills(): TreeSkill[] {
     const getPriority = (skill: TreeSkill) =>
       (listParents(skill).length > 0 ? skills.length : 0) +
       collectReachable([skill], listChildren).size -
       (skill.isQuest ? 0.5 : 0);
-    const selected = skills
+    const candidates = skills
       .filter((skill) => !placed.has(skill))
       .filter((skill) => listParents(skill).every((parent) => placed.has(parent)))
       .map((skill) => ({ skill, priority: getPriority(skill) }))
-      .sort((left, right) => right.priority - left.priority)
-      .slice(0, COLUMN_COUNT);
-    return skills.filter((skill) => selected.some((entry) => entry.skill === skill));
+      .sort((left, right) => right.priority - left.priority);
+    const selected: TreeSkill[] = [];
+    for (const { skill } of candidates) {
+      const isAdmitted =
+        selected.length === 0 || listParents(skill).length > 0 || canStartBranch(skill, selected);
+      if (isAdmitted && selected.length < COLUMN_COUNT) selected.push(skill);
+    }
+    return skills.filter((skill) => selected.includes(skill));
+  }
+
+  /** The first row has no parents to align with, so it aligns with where its children will be. */
+  function listExpectedChildColumns(skill: TreeSkill, rowSkills: TreeSkill[]): number[] {
+    const nextRowSkills = rowSkills.flatMap(listChildren).slice(0, COLUMN_COUNT);
+    return listChildren(skill)
+      .map((child) => nextRowSkills.indexOf(child))
+      .filter((column) => column >= 0);
   }
 
   function arrangeRow(rowSkills: TreeSkill[], row: number): SkillNode[] {
@@ -92,8 +117,11 @@ export function layOutTier(tree: SkillTree, tier: number): TierLayout {
       .filter((node) => listChildren(node.skill).some(isPending))
       .map((node) => node.column);
     const getCellCost = ({ skill, column }: SkillNode) =>
-      listParentNodes(skill).reduce(
-        (cost, parent) => cost + Math.abs(parent.column - column) ** 1.5,
+      (row === 0
+        ? listExpectedChildColumns(skill, rowSkills)
+        : listParentNodes(skill).map((parent) => parent.column)
+      ).reduce(
+        (cost, otherColumn) => cost + Math.abs(otherColumn - column) ** 1.5,
         reservedColumns.includes(column) ? OBSTRUCTION_COST : 0,
       );
     return listRowArrangements(rowSkills, row)
