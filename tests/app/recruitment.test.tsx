@@ -28,8 +28,8 @@ it('filters the list by the selected server and the chosen kind', async () => {
   await screen.findByText('1 slot left');
   api.routes['GET /recruits'] = { items: [], nextCursor: null };
 
-  await userEvent.press(screen.getByRole('button', { name: 'Kind: Party and guild' }));
-  await userEvent.press(screen.getByRole('radio', { name: 'Guild' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Kind: Party and guild' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Guild' }));
 
   await screen.findByText('Nothing matches these filters');
   expect(api.requests.at(-1)?.query).toEqual({ server: 'RO', kind: 'guild' });
