@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 
 import { ItemRow } from '@/components/catalog/ItemRow';
 import { ResultList } from '@/components/catalog/ResultList';
-import { CategoryTiles } from '@/components/market/CategoryTiles';
+import { CategoryTiles } from '@/components/catalog/CategoryTiles';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { listItemKinds, searchItems, type ItemFilters } from '@/lib/catalog/search';
 import type { ItemSummary } from '@/lib/catalog/types';
