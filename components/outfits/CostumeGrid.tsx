@@ -47,7 +47,7 @@ export function CostumeGrid({
               onPress={() => onToggle(item)}
               className={`grow items-center rounded-card border-2 px-1 py-2 ${isEquipped ? 'border-accent bg-selected' : 'border-surface bg-surface'}`}
             >
-              <CostumeThumbnail item={item} gender={gender} size={60} />
+              <CostumeThumbnail item={item} gender={gender} size={68} />
               <Text variant="subheading" numberOfLines={2} className="mt-1 text-center">
                 {item.name}
               </Text>

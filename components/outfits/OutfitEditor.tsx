@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '@/components/navigation/Screen';
 import { CostumeGrid } from '@/components/outfits/CostumeGrid';
 import { OutfitAlertButton } from '@/components/outfits/OutfitAlertButton';
 import { OutfitPreview } from '@/components/outfits/OutfitPreview';
-import { OutfitSummary } from '@/components/outfits/OutfitSummary';
+import { OutfitSummarySheet, OutfitTotalButton } from '@/components/outfits/OutfitSummary';
 import { SlotTabs } from '@/components/outfits/SlotTabs';
-import { TraitPickers } from '@/components/outfits/TraitPickers';
+import { TraitChips, TraitSheet, type Trait } from '@/components/outfits/TraitPickers';
 import { SaveNameSheet } from '@/components/saves/SaveNameSheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineChip } from '@/components/ui/OfflineChip';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import type { OutfitSlot } from '@/constants/outfits/types';
 import { useItemPrices } from '@/hooks/useItemPrices';
 import { useOutfitDraft } from '@/hooks/useOutfitDraft';
@@ -28,6 +29,8 @@ import { useSelectedServer } from '@/stores/preferences';
 const MIN_TALL_WINDOW_HEIGHT = 720;
 const MAX_FIGURE_HEIGHT = 280;
 const FIGURE_HEIGHT_RATIO = 0.28;
+
+type SheetName = Trait | 'summary' | 'name';
 
 interface OutfitEditorProps {
   costumes: ItemSummary[];
@@ -46,9 +49,9 @@ export function OutfitEditor({ costumes, initialSave }: OutfitEditorProps) {
     items.map(({ id }) => id),
   );
   const [selectedSlot, setSelectedSlot] = useState<OutfitSlot>('top');
-  const [isNaming, setIsNaming] = useState(false);
+  const [openSheet, setOpenSheet] = useState<SheetName>();
 
-  const traitPickers = <TraitPickers appearance={appearance} onChange={draft.setAppearance} />;
+  const traitChips = <TraitChips appearance={appearance} onPress={setOpenSheet} />;
   const slotTabs = (
     <SlotTabs
       selectedSlot={selectedSlot}
@@ -57,14 +60,47 @@ export function OutfitEditor({ costumes, initialSave }: OutfitEditorProps) {
       onSelect={setSelectedSlot}
     />
   );
-  const summary = (
-    <OutfitSummary
+  const totalButton = (
+    <OutfitTotalButton
       items={equippedItems}
-      gender={appearance.gender}
       prices={priceQuery.data}
-      onRemove={draft.toggleItem}
+      onPress={() => setOpenSheet('summary')}
     />
   );
+
+  function renderSheet(sheetName: SheetName): ReactElement {
+    const onClose = () => setOpenSheet(undefined);
+    switch (sheetName) {
+      case 'name':
+        return (
+          <SaveNameSheet
+            title={t('outfits.save')}
+            initialName={draft.name ?? ''}
+            onSubmit={draft.saveOutfit}
+            onClose={onClose}
+          />
+        );
+      case 'summary':
+        return (
+          <OutfitSummarySheet
+            items={equippedItems}
+            gender={appearance.gender}
+            prices={priceQuery.data}
+            onRemove={draft.toggleItem}
+            onClose={onClose}
+          />
+        );
+      default:
+        return (
+          <TraitSheet
+            trait={sheetName}
+            appearance={appearance}
+            onChange={draft.setAppearance}
+            onClose={onClose}
+          />
+        );
+    }
+  }
 
   return (
     <Screen
@@ -78,10 +114,14 @@ export function OutfitEditor({ costumes, initialSave }: OutfitEditorProps) {
       }
       footer={
         <View className="flex-1 gap-1.5">
-          {isTall && <View className="-mt-1.5">{summary}</View>}
+          {isTall && <View className="-mt-1.5">{totalButton}</View>}
           <View className="flex-row gap-2.5">
             <OutfitAlertButton items={equippedItems} className="shrink grow" />
-            <Button label={t('outfits.save')} onPress={() => setIsNaming(true)} className="grow" />
+            <Button
+              label={t('outfits.save')}
+              onPress={() => setOpenSheet('name')}
+              className="grow"
+            />
           </View>
         </View>
       }
@@ -92,15 +132,14 @@ export function OutfitEditor({ costumes, initialSave }: OutfitEditorProps) {
             appearance={appearance}
             height={Math.min(MAX_FIGURE_HEIGHT, windowHeight * FIGURE_HEIGHT_RATIO)}
           />
-          {isTall && traitPickers}
+          {isTall && traitChips}
           <Text variant="tab" className="absolute left-3.5 top-3 w-[26%]">
             {t('outfits.illustrationNotice')}
           </Text>
           {equippedItems.length > 0 && (
-            <View className="absolute right-gutter top-1">
-              <IconButton
-                icon="refresh-outline"
-                fill="none"
+            <View className="absolute right-gutter top-0">
+              <TextButton
+                color="text"
                 label={t('outfits.removeAll')}
                 onPress={draft.removeAllItems}
               />
@@ -116,7 +155,7 @@ export function OutfitEditor({ costumes, initialSave }: OutfitEditorProps) {
       >
         {!isTall && (
           <View className="-mb-2 pt-1">
-            <View className="-mx-2">{traitPickers}</View>
+            <View className="-mx-2">{traitChips}</View>
             {slotTabs}
           </View>
         )}
@@ -132,16 +171,9 @@ export function OutfitEditor({ costumes, initialSave }: OutfitEditorProps) {
           isLoadingPrices={priceQuery.isPending}
           onToggle={draft.toggleItem}
         />
-        {!isTall && <View className="rounded-card bg-surface p-2">{summary}</View>}
+        {!isTall && <View className="rounded-card bg-surface p-2">{totalButton}</View>}
       </ScrollView>
-      {isNaming && (
-        <SaveNameSheet
-          title={t('outfits.save')}
-          initialName={draft.name ?? ''}
-          onSubmit={draft.saveOutfit}
-          onClose={() => setIsNaming(false)}
-        />
-      )}
+      {openSheet && renderSheet(openSheet)}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ServerSwitch } from '@/components/navigation/ServerSwitch';
@@ -15,15 +14,19 @@ import type { CostumeItem } from '@/lib/outfits/equipment';
 import { calculateOutfitTotal, getLowestPrice, type PricesByItemId } from '@/lib/outfits/pricing';
 import { useSelectedServer } from '@/stores/preferences';
 
-interface OutfitSummaryProps {
+interface OutfitTotalProps {
   items: CostumeItem[];
-  gender: Gender;
   /** Undefined while no prices are known. */
   prices: PricesByItemId | undefined;
-  onRemove: (item: CostumeItem) => void;
 }
 
-function TotalLine({ items, prices }: Pick<OutfitSummaryProps, 'items' | 'prices'>) {
+interface OutfitSummarySheetProps extends OutfitTotalProps {
+  gender: Gender;
+  onRemove: (item: CostumeItem) => void;
+  onClose: () => void;
+}
+
+function TotalLine({ items, prices }: OutfitTotalProps) {
   const server = useSelectedServer();
   const total =
     prices &&
@@ -42,13 +45,7 @@ function TotalLine({ items, prices }: Pick<OutfitSummaryProps, 'items' | 'prices
           {items.length > 0 ? notes.join(' · ') : t('outfits.noItems')}
         </Text>
       </View>
-      {total?.price ? (
-        <Price value={total.price} size="medium" />
-      ) : (
-        <Text variant="title" color="textMuted">
-          —
-        </Text>
-      )}
+      {total && total.price > 0 && <Price value={total.price} size="medium" />}
     </View>
   );
 }
@@ -58,7 +55,7 @@ function ItemRow({
   gender,
   prices,
   onRemove,
-}: Omit<OutfitSummaryProps, 'items'> & { item: CostumeItem }) {
+}: Omit<OutfitSummarySheetProps, 'items' | 'onClose'> & { item: CostumeItem }) {
   const price = prices && getLowestPrice(prices, item.id);
   return (
     <View className="flex-row items-center gap-2.5">
@@ -88,37 +85,39 @@ function ItemRow({
   );
 }
 
-/** The outfit's total. It opens a sheet with each item's price and the game server switch. */
-export function OutfitSummary({ items, ...props }: OutfitSummaryProps) {
-  const [isOpen, setIsOpen] = useState(false);
-  const totalLine = <TotalLine items={items} prices={props.prices} />;
+export function OutfitTotalButton({
+  onPress,
+  ...props
+}: OutfitTotalProps & { onPress: () => void }) {
   return (
-    <>
-      <Touchable
-        accessibilityHint={t('outfits.summaryHint')}
-        onPress={() => setIsOpen(true)}
-        className="min-h-touch flex-row items-center gap-1.5 px-1"
-      >
-        {totalLine}
-        <Icon name="chevron-up" size={18} color="textMuted" />
-      </Touchable>
-      {isOpen && (
-        <Sheet
-          title={t('outfits.summaryTitle')}
-          onClose={() => setIsOpen(false)}
-          footer={totalLine}
-        >
-          <View className="rounded-full border border-border">
-            <ServerSwitch />
-          </View>
-          {items.map((item) => (
-            <ItemRow key={item.id} item={item} {...props} />
-          ))}
-          <Text variant="caption" color="textMuted">
-            {t(props.prices ? 'outfits.priceNote' : 'outfits.pricesUnavailable')}
-          </Text>
-        </Sheet>
-      )}
-    </>
+    <Touchable
+      accessibilityHint={t('outfits.summaryHint')}
+      onPress={onPress}
+      className="min-h-touch flex-row items-center gap-1.5 px-1"
+    >
+      <TotalLine {...props} />
+      <Icon name="chevron-up" size={18} color="textMuted" />
+    </Touchable>
+  );
+}
+
+/** Each item's price and the total, with the game server switch. */
+export function OutfitSummarySheet({ items, onClose, ...props }: OutfitSummarySheetProps) {
+  return (
+    <Sheet
+      title={t('outfits.summaryTitle')}
+      onClose={onClose}
+      footer={<TotalLine items={items} prices={props.prices} />}
+    >
+      <View className="rounded-full border border-border">
+        <ServerSwitch />
+      </View>
+      {items.map((item) => (
+        <ItemRow key={item.id} item={item} {...props} />
+      ))}
+      <Text variant="caption" color="textMuted">
+        {t(props.prices ? 'outfits.priceNote' : 'outfits.pricesUnavailable')}
+      </Text>
+    </Sheet>
   );
 }

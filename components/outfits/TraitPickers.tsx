@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { OutfitFigure } from '@/components/outfits/OutfitFigure';
@@ -30,7 +29,7 @@ const TRAITS = {
   },
 } as const;
 
-type Trait = keyof typeof TRAITS;
+export type Trait = keyof typeof TRAITS;
 
 function getTraitLabel(trait: Trait, { job, gender, hair, hairColor }: Appearance): string {
   const keys = {
@@ -42,13 +41,15 @@ function getTraitLabel(trait: Trait, { job, gender, hair, hairColor }: Appearanc
   return t(keys[trait]);
 }
 
-interface TraitPickersProps {
+interface TraitSheetProps {
+  trait: Trait;
+  onClose: () => void;
   appearance: Appearance;
   onChange: (appearance: Appearance) => void;
 }
 
 /** Shows each value of `trait` on the character, without the items that would cover it. */
-function TraitOptions({ trait, appearance, onChange }: TraitPickersProps & { trait: Trait }) {
+function TraitOptions({ trait, appearance, onChange }: Omit<TraitSheetProps, 'onClose'>) {
   const { values, width, figureHeight, viewBox } = TRAITS[trait];
   return (
     <View role="radiogroup" className="-mx-1 flex-row flex-wrap">
@@ -79,9 +80,27 @@ function TraitOptions({ trait, appearance, onChange }: TraitPickersProps & { tra
   );
 }
 
-/** A chip for each of job, gender, hair style and hair color, which opens that trait's options. */
-export function TraitPickers({ appearance, onChange }: TraitPickersProps) {
-  const [openTrait, setOpenTrait] = useState<Trait>();
+export function TraitSheet({ onChange, onClose, ...props }: TraitSheetProps) {
+  return (
+    <Sheet title={t(`outfits.traits.${props.trait}`)} onClose={onClose}>
+      <TraitOptions
+        {...props}
+        onChange={(option) => {
+          onClose();
+          onChange(option);
+        }}
+      />
+    </Sheet>
+  );
+}
+
+interface TraitChipsProps {
+  appearance: Appearance;
+  onPress: (trait: Trait) => void;
+}
+
+/** A chip with the current value of each of job, gender, hair style and hair color. */
+export function TraitChips({ appearance, onPress }: TraitChipsProps) {
   const swatch = (
     <View
       className="h-4 w-4 rounded-full border border-borderStrong"
@@ -90,34 +109,20 @@ export function TraitPickers({ appearance, onChange }: TraitPickersProps) {
   );
 
   return (
-    <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow justify-center gap-1.5 px-2"
-      >
-        {(Object.keys(TRAITS) as Trait[]).map((trait) => (
-          <Chip
-            key={trait}
-            label={getTraitLabel(trait, appearance)}
-            accessibilityLabel={`${t(`outfits.traits.${trait}`)}: ${getTraitLabel(trait, appearance)}`}
-            leading={trait === 'hairColor' && swatch}
-            onPress={() => setOpenTrait(trait)}
-          />
-        ))}
-      </ScrollView>
-      {openTrait && (
-        <Sheet title={t(`outfits.traits.${openTrait}`)} onClose={() => setOpenTrait(undefined)}>
-          <TraitOptions
-            trait={openTrait}
-            appearance={appearance}
-            onChange={(option) => {
-              setOpenTrait(undefined);
-              onChange(option);
-            }}
-          />
-        </Sheet>
-      )}
-    </>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerClassName="grow justify-center gap-1.5 px-2"
+    >
+      {(Object.keys(TRAITS) as Trait[]).map((trait) => (
+        <Chip
+          key={trait}
+          label={getTraitLabel(trait, appearance)}
+          accessibilityLabel={`${t(`outfits.traits.${trait}`)}: ${getTraitLabel(trait, appearance)}`}
+          leading={trait === 'hairColor' && swatch}
+          onPress={() => onPress(trait)}
+        />
+      ))}
+    </ScrollView>
   );
 }

@@ -29,7 +29,7 @@ export function CategoryTile(props: CategoryTileProps) {
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
-      className={`min-h-16 items-center justify-center gap-1 overflow-hidden rounded-control py-2 ${isFlexible ? 'grow px-0.5' : 'min-w-16 px-1.5'} ${isSelected ? 'bg-selected' : 'bg-surface'}`}
+      className={`min-h-16 items-center justify-center gap-1 overflow-hidden rounded-control py-2 ${isFlexible ? 'min-w-[17%] grow px-0.5' : 'min-w-16 px-1.5'} ${isSelected ? 'bg-selected' : 'bg-surface'}`}
     >
       {image ?? <GameIcon name={icon} size={26} fill={colors[color]} />}
       <Text variant="smallLabel" color={color}>

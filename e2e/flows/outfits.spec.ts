@@ -1,4 +1,5 @@
 import { createUser, storeSession, type TestUser } from '@/e2e/support/accounts';
+import { ingestListing } from '@/e2e/support/alerts';
 import { unwrapResponse } from '@/e2e/support/api';
 import { goOffline } from '@/e2e/support/network';
 import {
@@ -24,6 +25,7 @@ test('a member dresses, saves and reopens an outfit, then sets its alerts', asyn
   const user = await createUser();
   await storeSession(page, user);
   await storePushPermission(page, 'granted');
+  await ingestListing({ server: 'RO', itemId: 2214, price: 1_400_000 });
   await page.goto(OUTFIT_SIMULATOR_PATH);
 
   await page.getByRole('button', { name: 'Job: Mage' }).click();

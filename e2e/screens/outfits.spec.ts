@@ -1,4 +1,5 @@
 import { createUser, storeSession } from '@/e2e/support/accounts';
+import { ingestListing } from '@/e2e/support/alerts';
 import { captureScreen } from '@/e2e/support/capture';
 import { goOffline, stallApi } from '@/e2e/support/network';
 import {
@@ -11,6 +12,8 @@ import { expect, test } from '@/e2e/support/test';
 import { t } from '@/lib/i18n';
 
 test('outfit simulator', async ({ page }) => {
+  await ingestListing({ server: 'RO', itemId: 2214, price: 1_400_000 });
+  await ingestListing({ server: 'RO', itemId: 2318, price: 1_000_000_000 });
   await page.goto(OUTFIT_SIMULATOR_PATH);
   await expect(page.getByRole('checkbox', { name: 'Bunny Band' })).toContainText(' z');
   await captureScreen(page, 'outfits/start');

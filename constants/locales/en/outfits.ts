@@ -47,7 +47,7 @@ export const outfits = {
   itemCount: { one: '1 item', other: '%{count} items' },
   noItems: 'Tap an item to try it on',
   removeItem: 'Take off %{name}',
-  removeAll: 'Take everything off',
+  removeAll: 'Clear',
   removedAll: 'Everything is off.',
   removedClashing: '%{name} replaces %{removedNames}.',
   priceFrom: 'from %{amount} z',
@@ -79,7 +79,7 @@ export const outfits = {
   savedTitle: 'Saved outfits',
   savedEmpty: {
     title: 'No outfits yet',
-    message: 'Dress a character and save the look to find it here.',
+    message: 'Dress a character, then save the look.',
     action: 'Make an outfit',
   },
   newOutfit: 'New outfit',

@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -51,9 +51,8 @@ function toggleItem(slotLabel: string, name: string) {
 async function saveOutfit(name: string) {
   pressButton('Save outfit');
   fireEvent.changeText(screen.getByLabelText('Name'), name);
-  pressButton('Save');
-  await screen.findByRole('heading', { name });
-  await screen.findByText(`Saved “${name}”.`);
+  await act(async () => pressButton('Save'));
+  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
 }
 
 it('turns the character with a button', async () => {
