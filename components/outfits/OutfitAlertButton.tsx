@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useCreateAlertRules } from '@/hooks/useAlertRules';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { MAX_ENABLED_RULES } from '@/lib/alerts/types';
@@ -12,14 +12,12 @@ import { useIsOffline } from '@/stores/connection';
 import { useSelectedServer } from '@/stores/preferences';
 import { showErrorToast, showToast } from '@/stores/toast';
 
-/** Sets an outfit alert for each of `items` on the selected server: all of them or none. */
-export function OutfitAlertButton({
-  items,
-  className,
-}: {
+interface OutfitAlertButtonProps extends Pick<ButtonProps, 'isCompact' | 'className'> {
   items: CostumeItem[];
-  className: string;
-}) {
+}
+
+/** Sets an outfit alert for each of `items` on the selected server: all of them or none. */
+export function OutfitAlertButton({ items, ...buttonProps }: OutfitAlertButtonProps) {
   const navigation = useNavigation();
   const server = useSelectedServer();
   const isOffline = useIsOffline();
@@ -27,9 +25,8 @@ export function OutfitAlertButton({
   const creation = useCreateAlertRules();
   const count = items.length;
 
-  // Pushed over the simulator, so that Back returns to the unsaved outfit.
   const openAlerts = () =>
-    navigation.navigate('Home', { screen: 'Alerts', params: { view: 'rules' } });
+    navigation.navigate('Home', { screen: 'Alerts', params: { view: 'rules' } }, { pop: true });
 
   async function showFailure(error: unknown): Promise<void> {
     if (!hasErrorCode(error, 'alert_rule_limit_reached')) return showErrorToast(error);
@@ -67,7 +64,7 @@ export function OutfitAlertButton({
       disabled={count === 0 || isOffline}
       isLoading={creation.isPending}
       onPress={() => requireSignIn(createAlerts)}
-      className={className}
+      {...buttonProps}
     />
   );
 }

@@ -27,6 +27,8 @@ import { useSelectedServer } from '@/stores/preferences';
 
 /** Below this window height, only the character stays fixed and the controls scroll. */
 const MIN_TALL_WINDOW_HEIGHT = 720;
+/** Below this one, the total scrolls too and the buttons are compact. */
+const MIN_REGULAR_WINDOW_HEIGHT = 640;
 const MAX_FIGURE_HEIGHT = 280;
 const FIGURE_HEIGHT_RATIO = 0.28;
 
@@ -41,6 +43,7 @@ export function OutfitEditor({ costumes, initialSave }: OutfitEditorProps) {
   const navigation = useNavigation();
   const windowHeight = useWindowDimensions().height;
   const isTall = windowHeight >= MIN_TALL_WINDOW_HEIGHT;
+  const isCompact = windowHeight < MIN_REGULAR_WINDOW_HEIGHT;
   const items = useMemo(() => listCostumeItems(costumes), [costumes]);
   const draft = useOutfitDraft(items, initialSave);
   const { appearance, equippedItems } = draft;
@@ -114,12 +117,17 @@ export function OutfitEditor({ costumes, initialSave }: OutfitEditorProps) {
       }
       footer={
         <View className="flex-1 gap-1.5">
-          {isTall && <View className="-mt-1.5">{totalButton}</View>}
+          {!isCompact && <View className="-mt-1.5">{totalButton}</View>}
           <View className="flex-row gap-2.5">
-            <OutfitAlertButton items={equippedItems} className="shrink grow" />
+            <OutfitAlertButton
+              items={equippedItems}
+              isCompact={isCompact}
+              className="shrink grow"
+            />
             <Button
               label={t('outfits.save')}
               onPress={() => setOpenSheet('name')}
+              isCompact={isCompact}
               className="grow"
             />
           </View>
@@ -171,7 +179,7 @@ export function OutfitEditor({ costumes, initialSave }: OutfitEditorProps) {
           isLoadingPrices={priceQuery.isPending}
           onToggle={draft.toggleItem}
         />
-        {!isTall && <View className="rounded-card bg-surface p-2">{totalButton}</View>}
+        {isCompact && <View className="rounded-card bg-surface p-2">{totalButton}</View>}
       </ScrollView>
       {openSheet && renderSheet(openSheet)}
     </Screen>

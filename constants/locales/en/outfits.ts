@@ -71,7 +71,7 @@ export const outfits = {
   alertLimit: {
     title: 'No room for these alerts',
     message:
-      'You can have %{limit} alerts on at once, and this outfit would go over. None were added. Turn some off, then try again.',
+      'You can have %{limit} alerts on at once, and this outfit would go over. None were added. Save the outfit, turn some alerts off, then try again.',
     manage: 'Manage alerts',
   },
   save: 'Save outfit',
