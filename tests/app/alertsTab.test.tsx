@@ -9,6 +9,9 @@ import { renderScreen } from '@/tests/support/renderScreen';
 
 const INBOX = { isSignedIn: true, params: { view: 'inbox' } };
 
+// Lists and queries update on timers, which would otherwise fire outside `act`.
+jest.useFakeTimers();
+
 let api: FakeApi;
 
 const createPage = (...items: object[]) => ({ items, nextCursor: null });

@@ -16,6 +16,9 @@ const PUSH = {
 };
 const LISTING_ROUTE = { name: 'Listing', params: { server: 'RoZ', listingId: 'target-1' } };
 
+// Lists and queries update on timers, which would otherwise fire outside `act`.
+jest.useFakeTimers();
+
 let api: FakeApi;
 
 beforeEach(() => {
