@@ -1,5 +1,6 @@
 """Turns the market's match queue into events."""
 
+import asyncio
 from collections.abc import Iterator, Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -15,9 +16,7 @@ from stallwatch.market.match_queue import ListingCandidate, claim_match_batch
 from stallwatch.market.models import Megaphone
 
 # Large, because each batch reads and updates the rules of popular items again.
-BATCH_SIZE = 2500
-# A line has up to 500 characters, so far more lookup keys than a listing.
-MEGAPHONES_PER_LOOKUP = 50
+BATCH_SIZE = 5000
 
 
 async def match_next_batch(session: AsyncSession) -> int:
@@ -27,10 +26,8 @@ async def match_next_batch(session: AsyncSession) -> int:
     for server in GameServer:
         if candidates := [row for row in batch.listings if row.listing.server is server]:
             events += await _match_listings(session, server, candidates)
-        lines = [line for line in batch.megaphones if line.server is server]
-        for start in range(0, len(lines), MEGAPHONES_PER_LOOKUP):
-            chunk = lines[start : start + MEGAPHONES_PER_LOOKUP]
-            events += await _match_megaphones(session, server, chunk)
+        if lines := [line for line in batch.megaphones if line.server is server]:
+            events += await _match_megaphones(session, server, lines)
     await store_events(session, events=events)
     return batch.task_count
 
@@ -45,7 +42,9 @@ async def _match_listings(
         normalized_texts=(name for candidate in candidates for name in candidate.normalized_names),
         item_ids=(candidate.listing.item_id for candidate in candidates),
     )
-    return [event for candidate in candidates for event in _build_listing_events(lookup, candidate)]
+    events = (event for row in candidates for event in _build_listing_events(lookup, row))
+    # A large batch takes seconds, which would time out the relay requests on this event loop.
+    return await asyncio.to_thread(list, events)
 
 
 def _find_matching_rules(lookup: RuleLookup, candidate: ListingCandidate) -> list[CandidateRule]:

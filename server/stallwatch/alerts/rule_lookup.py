@@ -1,7 +1,6 @@
 """Finds the enabled rules whose keyword or item occurs in a batch of texts.
 
-Each batch reads the rules table through its index. No process caches rules, so none can match on
-a stale set.
+Each batch reads the rules table. No process caches rules, so none can match on a stale set.
 """
 
 from collections import defaultdict
@@ -18,6 +17,9 @@ from stallwatch.accounts.models import Locale, User
 from stallwatch.alerts.models import AlertRule, AlertType
 from stallwatch.alerts.rule_terms import get_item_lookup_key, list_text_lookup_keys
 from stallwatch.game_server import GameServer
+
+# Each character costs up to 12 index probes. Past this total, one scan of the rules is cheaper.
+MAX_INDEXED_TEXT_LENGTH = 5000
 
 
 @dataclass(slots=True, eq=False)
@@ -53,8 +55,8 @@ class RuleLookup:
         if text not in self._rules_by_text:
             self._rules_by_text[text] = {
                 rule
-                for key in list_text_lookup_keys(text)
-                for rule in self._rules_by_key.get(key, ())
+                for key in self._rules_by_key.keys() & list_text_lookup_keys(text)
+                for rule in self._rules_by_key[key]
                 if rule.normalized_keyword in text
             }
         return self._rules_by_text[text]
@@ -68,23 +70,21 @@ async def load_rule_lookup(
     normalized_texts: Iterable[str],
     item_ids: Iterable[int] = (),
 ) -> RuleLookup:
-    """Load the rules that can match any of `normalized_texts` or `item_ids`."""
-    keys = {get_item_lookup_key(item_id) for item_id in item_ids}
-    for text in set(normalized_texts):
-        keys |= list_text_lookup_keys(text)
+    """Load at least the rules that can match any of `normalized_texts` or `item_ids`."""
     columns = [
         User.locale if field.name == "locale" else getattr(AlertRule, field.name)
         for field in fields(CandidateRule)
     ]
-    rows = await session.execute(
+    statement = (
         select(*columns)
         .select_from(AlertRule)
         .join(User)
-        .where(
-            AlertRule.enabled,
-            AlertRule.server == server,
-            AlertRule.lookup_key.in_(select(func.unnest(literal(list(keys), ARRAY(Text))))),
-            AlertRule.type.in_(rule_types),
-        )
+        .where(AlertRule.enabled, AlertRule.server == server, AlertRule.type.in_(rule_types))
     )
-    return RuleLookup(CandidateRule(*row) for row in rows)
+    texts = set(normalized_texts)
+    if sum(map(len, texts)) <= MAX_INDEXED_TEXT_LENGTH:
+        keys = set(map(get_item_lookup_key, item_ids)).union(*map(list_text_lookup_keys, texts))
+        key_rows = select(func.unnest(literal(list(keys), ARRAY(Text))))
+        statement = statement.where(AlertRule.lookup_key.in_(key_rows))
+    rows = await session.execute(statement)
+    return RuleLookup(CandidateRule(*row) for row in rows.all())

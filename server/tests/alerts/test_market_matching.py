@@ -77,6 +77,16 @@ async def test_matches_rule_conditions(session, user, match_events, rule, listin
     assert len(await match_events()) == is_match
 
 
+async def test_large_batch_matches_by_scan(session, user, match_events, monkeypatch):
+    monkeypatch.setattr("stallwatch.alerts.rule_lookup.MAX_INDEXED_TEXT_LENGTH", 0)
+    rule = await create_rule(session, user)
+    for overrides in ({"keyword": "Elunium"}, {"server": "RO"}, {"enabled": False}):
+        await create_rule(session, user, **overrides)
+    await create_listing(session)
+
+    assert [event.rule_id for event in await match_events()] == [rule.id]
+
+
 async def test_matches_catalog_name(session, user, match_events):
     await create_item(session, id=909, name="Jellopy")
     await create_rule(session, user, keyword="Jellopy")
