@@ -6,7 +6,8 @@ import type { FileUpload } from '@/lib/services/fileUploader';
 import { useDraftStore } from '@/stores/communityDrafts';
 import { useConnectionStore } from '@/stores/connection';
 import { sessionEndEmitter, useSessionStore } from '@/stores/session';
-import { buildAccount, buildPost } from '@/tests/support/community';
+import { buildAccount } from '@/tests/support/accounts';
+import { buildPost } from '@/tests/support/community';
 import { createErrorReply, installFakeApi, type FakeApi } from '@/tests/support/fakeApi';
 import { renderScreen, TEST_USER_ID } from '@/tests/support/renderScreen';
 

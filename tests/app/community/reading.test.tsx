@@ -5,7 +5,8 @@ import { NameCheckScreen } from '@/app/community/NameCheckScreen';
 import { PostDetailScreen } from '@/app/community/PostDetailScreen';
 import { BoardList } from '@/components/community/BoardList';
 import { useConnectionStore } from '@/stores/connection';
-import { buildAccount, buildComment, buildPost } from '@/tests/support/community';
+import { buildAccount } from '@/tests/support/accounts';
+import { buildComment, buildPost } from '@/tests/support/community';
 import {
   createErrorReply,
   installFakeApi,
