@@ -4,6 +4,8 @@ import { signInThroughScreen } from '@/e2e/support/signIn';
 import { expect, test } from '@/e2e/support/test';
 
 test('acceptance check 9: Recruitment fills', async ({ page: ownerPage, openDevice }) => {
+  // It starts the app on three devices.
+  test.slow();
   const owner = await createUser();
   const recruit = await createRecruit(owner, { slots: 2 });
   await acceptRequest(owner, await requestToJoin(await createUser(), recruit));

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { RecruitDetailScreen } from '@/app/recruitment/RecruitDetailScreen';
 import { RecruitEditorScreen } from '@/app/recruitment/RecruitEditorScreen';
@@ -51,7 +51,7 @@ it('shows the full state after an accept loses the last slot', async () => {
   const acceptButton = await screen.findByRole('button', { name: 'Accept' });
   api.routes['GET /recruits/recruit-1'] = { ...OWN_RECRUIT, state: 'full', filled: 2 };
 
-  await userEvent.press(acceptButton);
+  fireEvent.press(acceptButton);
 
   expect(await screen.findByText('The last slot was just taken.')).toBeOnTheScreen();
   expect(await screen.findByText('Full')).toBeOnTheScreen();
@@ -61,7 +61,7 @@ it("opens the name check for an applicant's character", async () => {
   api.routes['GET /recruits/recruit-1'] = OWN_RECRUIT;
   const { navigations } = renderScreen(RecruitDetailScreen, DETAIL_OPTIONS);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Check a name' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Check a name' }));
 
   expect(navigations).toMatchObject([
     { name: 'NameCheck', params: { name: 'Kestrel', server: 'RO' } },
@@ -73,13 +73,11 @@ it('retries a failed post with the same input and idempotency key', async () => 
   const { navigations } = renderScreen(RecruitEditorScreen, { isSignedIn: true });
   fireEvent.changeText(screen.getByLabelText('Title'), 'Sphinx runs');
   fireEvent.changeText(screen.getByLabelText('Contact character'), 'Kestrel');
-  await userEvent.press(screen.getByRole('button', { name: 'Post recruitment' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Post recruitment' }));
   await screen.findByText(/having trouble/);
   api.routes['POST /recruits'] = OWN_RECRUIT;
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Post recruitment', busy: false }),
-  );
+  fireEvent.press(await screen.findByRole('button', { name: 'Post recruitment', busy: false }));
 
   await waitFor(() => expect(navigations).toMatchObject([{ name: 'RecruitDetail' }]));
   const [firstPost, secondPost] = api.requests.filter(({ route }) => route === 'POST /recruits');
