@@ -5,7 +5,7 @@ from collections.abc import Collection
 from datetime import date, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import and_, delete, func, or_, select
+from sqlalchemy import Subquery, and_, case, delete, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.clock import get_current_time
@@ -18,6 +18,8 @@ from stallwatch.market.write_lock import lock_market
 PRICE_POINT_RETENTION = timedelta(days=90)
 # A host whose clock is behind still records prices for a day that has ended here.
 MAX_CLOCK_SKEW = timedelta(minutes=1)
+# Equally priced listings that arrive this close together are separate rows of one stall.
+SAME_CRAWL_INTERVAL = timedelta(minutes=1)
 
 
 async def update_queued_price_points(session: AsyncSession, *, today: date) -> None:
@@ -29,7 +31,9 @@ async def update_queued_price_points(session: AsyncSession, *, today: date) -> N
     for server, item_ids in tasks:
         item_ids_by_server[server].update(item_ids)
     for server, queued_ids in item_ids_by_server.items():
-        await _write_price_points(session, server, today, queued_ids)
+        # An unchanged sighting queues nothing, so these items stay queued until they are settled.
+        if unsettled_ids := await _write_price_points(session, server, today, queued_ids):
+            session.add(PricePointTask(server=server, item_ids=list(unsettled_ids)))
 
 
 async def finalize_past_days(
@@ -53,18 +57,28 @@ async def finalize_past_days(
     return True
 
 
-async def _write_price_points(
-    session: AsyncSession, server: GameServer, day: date, item_ids: Collection[int]
-) -> None:
-    await session.execute(select(FORCE_CUSTOM_PLANS))
-    # A seller who reprices may get a new listing id. The old listing is recognized by having
-    # disappeared before that seller's latest identical item appeared, and is not counted.
-    latest_arrival = func.max(Listing.first_seen_at).over(
-        partition_by=(DailyPrice.item_id, DailyPrice.refine, Listing.seller_name, Listing.cards)
+def _select_daily_prices(server: GameServer, day: date, item_ids: Collection[int]) -> Subquery:
+    """Select the day's prices with `is_counted`, which is false for a replaced listing.
+
+    A seller who reprices or reopens may get a new listing id. The old listing is recognized by
+    having no sighting since that seller's latest identical item appeared.
+    """
+    latest_arrival, latest_price = (
+        func.first_value(column, type_=column.type).over(
+            partition_by=(
+                DailyPrice.item_id,
+                DailyPrice.refine,
+                Listing.seller_name,
+                Listing.cards,
+            ),
+            order_by=(Listing.first_seen_at.desc(), Listing.id),
+        )
+        for column in (Listing.first_seen_at, DailyPrice.price)
     )
-    is_counted = or_(Listing.seller_name.is_(None), Listing.seen_at >= latest_arrival)
-    prices = (
-        select(DailyPrice, is_counted.label("is_counted"))
+    tolerance = case((DailyPrice.price == latest_price, SAME_CRAWL_INTERVAL), else_=timedelta())
+    is_counted = or_(Listing.seller_name.is_(None), Listing.seen_at >= latest_arrival - tolerance)
+    return (
+        select(DailyPrice, Listing.sold_out, is_counted.label("is_counted"))
         .join(Listing, and_(Listing.server == server, Listing.id == DailyPrice.listing_id))
         .where(
             DailyPrice.server == server,
@@ -74,14 +88,29 @@ async def _write_price_points(
         )
         .subquery()
     )
+
+
+async def _write_price_points(
+    session: AsyncSession, server: GameServer, day: date, item_ids: Collection[int]
+) -> set[int]:
+    """Return the ids of the items with an uncounted live listing, which may yet be seen again."""
+    await session.execute(select(FORCE_CUSTOM_PLANS))
+    prices = _select_daily_prices(server, day, item_ids)
     variant_columns = (prices.c.item_id, prices.c.refine, prices.c.has_cards)
     variants = await session.execute(
-        select(*variant_columns, func.array_agg(prices.c.price))
-        .where(prices.c.is_counted)
+        select(
+            *variant_columns,
+            func.array_agg(prices.c.price).filter(prices.c.is_counted),
+            func.bool_or(~prices.c.is_counted & ~prices.c.sold_out),
+        )
         .group_by(*variant_columns)
+        .having(func.bool_or(prices.c.is_counted))
     )
     points = []
-    for item_id, refine, has_cards, variant_prices in variants:
+    unsettled_ids = set()
+    for item_id, refine, has_cards, variant_prices, is_unsettled in variants:
+        if is_unsettled:
+            unsettled_ids.add(item_id)
         statistics = pricing.compute_statistics(pricing.remove_outliers(variant_prices))
         points.append(
             {
@@ -102,6 +131,7 @@ async def _write_price_points(
         build_any_condition(PricePoint.item_id, item_ids),
     )
     await synchronize_rows(session, PricePoint, points, scope=scope)
+    return unsettled_ids
 
 
 async def delete_old_price_points(session: AsyncSession, *, today: date) -> None:

@@ -1,8 +1,10 @@
 from datetime import date, timedelta
 
 import pytest
+from sqlalchemy import select
 
 from stallwatch.market.jobs import clean_up_market, expire_listings, update_price_points
+from stallwatch.market.models import PricePointTask
 from stallwatch.market.source_status import record_source_failure
 from tests.factories.catalog import create_item
 from tests.factories.market import (
@@ -114,6 +116,45 @@ async def test_simultaneous_listings_of_one_seller_all_count(session, get_points
     await create_listings(session, [400, 500], seller_name="Ann")
 
     assert (await get_points())[0]["count"] == 2
+
+
+async def test_identical_listings_in_consecutive_batches_all_count(session, clock, get_points):
+    await create_listing(session, seller_name="Ann")
+    clock.shift(timedelta(seconds=3))
+    await create_listing(session, seller_name="Ann")
+
+    assert (await get_points())[0]["count"] == 2
+
+
+async def test_reopened_listing_at_same_price_counts_once(session, clock, get_points):
+    await create_listing(session, seller_name="Ann")
+    clock.shift(timedelta(minutes=10))
+    await create_listing(session, seller_name="Ann")
+
+    assert (await get_points())[0]["count"] == 1
+
+
+async def test_older_listing_of_seller_counts_once_seen_again(session, clock, get_points):
+    await create_listing(session, id="older", seller_name="Ann", price=500)
+    clock.shift(timedelta(minutes=5))
+    await create_listing(session, seller_name="Ann", price=400)
+    await get_points()
+    clock.shift(timedelta(minutes=5))
+
+    await create_listing(session, id="older", seller_name="Ann", price=500)
+
+    assert [(point["median"], point["count"]) for point in await get_points()] == [(450, 2)]
+
+
+async def test_item_leaves_queue_when_replaced_listing_expires(session, clock, job_context):
+    for price in (500, 400):
+        await create_listing(session, seller_name="Ann", price=price)
+        clock.shift(timedelta(minutes=20))
+    await expire_listings(job_context)
+
+    await update_price_points(job_context)
+
+    assert await session.scalar(select(PricePointTask)) is None
 
 
 @pytest.mark.parametrize(
