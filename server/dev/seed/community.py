@@ -10,6 +10,7 @@ from dev.seed.accounts import seed_user
 from dev.seed.community_posts import SeedPost, list_seed_posts
 from stallwatch.accounts.models import User
 from stallwatch.clock import get_current_time
+from stallwatch.community.image_encoding import encode_image
 from stallwatch.community.images import store_image
 from stallwatch.community.models import Comment, Post
 from stallwatch.community.posts import build_post_columns
@@ -48,9 +49,8 @@ async def _add_post(session: AsyncSession, seed_post: SeedPost, settings: Settin
     for position, content in enumerate(seed_post.images):
         image = await store_image(
             session,
-            owner=author,
-            source=BytesIO(content),
-            byte_count=len(content),
+            owner_id=author.id,
+            encoded=encode_image(BytesIO(content)),
             upload_directory=settings.upload_directory,
         )
         image.post_id = post.id

@@ -8,11 +8,12 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from stallwatch.accounts.bans import require_unbanned
 from stallwatch.accounts.models import AuthToken, User
 from stallwatch.accounts.tokens import authenticate_token, decode_token_id
-from stallwatch.dependencies import AppSettings, DatabaseSession
+from stallwatch.dependencies import AppSessionFactory, AppSettings, DatabaseSession
 from stallwatch.errors import ForbiddenError, UnauthorizedError
 from stallwatch.settings import Settings
 
 _bearer_scheme = HTTPBearer(scheme_name="sessionToken", auto_error=False)
+_Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(_bearer_scheme)]
 
 
 def _get_token(credentials: HTTPAuthorizationCredentials | None) -> str:
@@ -29,9 +30,7 @@ async def require_signed_token(
 
 
 async def authenticate_request(
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(_bearer_scheme)],
-    session: DatabaseSession,
-    settings: AppSettings,
+    credentials: _Credentials, session: DatabaseSession, settings: AppSettings
 ) -> tuple[AuthToken, User]:
     return await authenticate_token(session, token=_get_token(credentials), settings=settings)
 
@@ -57,6 +56,18 @@ async def get_unbanned_member(user: Member) -> User:
 
 
 UnbannedMember = Annotated[User, Depends(get_unbanned_member)]
+
+
+async def get_detached_unbanned_member(
+    credentials: _Credentials, session_factory: AppSessionFactory, settings: AppSettings
+) -> User:
+    """Authenticate in a separate transaction, so that a slow route holds no connection."""
+    async with session_factory.begin() as session:
+        _, user = await authenticate_request(credentials, session, settings)
+    return await get_unbanned_member(user)
+
+
+DetachedUnbannedMember = Annotated[User, Depends(get_detached_unbanned_member)]
 
 
 async def get_moderator(user: UnbannedMember) -> User:

@@ -16,9 +16,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from stallwatch.accounts.models import User
 from stallwatch.clock import get_current_time
 from stallwatch.community.errors import ImageTooLargeError, ImageUnavailableError
-from stallwatch.community.image_encoding import ImageSize, encode_image
+from stallwatch.community.image_encoding import EncodedImage, ImageSize, encode_image
 from stallwatch.community.models import Post, PostImage
 from stallwatch.community.visibility import is_readable
+from stallwatch.database import SessionFactory
 from stallwatch.errors import NotFoundError
 from stallwatch.rate_limits.service import RateLimit, enforce_rate_limit
 
@@ -35,15 +36,35 @@ def get_image_path(upload_directory: Path, image_id: UUID, size: ImageSize) -> P
     return upload_directory / image_id.hex[:2] / f"{image_id.hex}-{size}.webp"
 
 
-async def store_image(
-    session: AsyncSession, *, owner: User, source: BinaryIO, byte_count: int, upload_directory: Path
+async def process_upload(
+    session_factory: SessionFactory,
+    *,
+    owner_id: UUID,
+    source: BinaryIO,
+    byte_count: int,
+    upload_directory: Path,
 ) -> PostImage:
+    """Encode and store an upload, in two transactions of its own.
+
+    A refused image must count toward the rate limit although its request fails, and no connection
+    may be held while the image waits for the encoder.
+    """
     if byte_count > MAX_IMAGE_BYTES:
         raise ImageTooLargeError(f"file has {byte_count:,} bytes; the limit is {MAX_IMAGE_BYTES:,}")
-    await enforce_rate_limit(session, UPLOAD_RATE_LIMIT, subject=owner.id)
+    async with session_factory.begin() as session:
+        await enforce_rate_limit(session, UPLOAD_RATE_LIMIT, subject=owner_id)
     loop = asyncio.get_running_loop()
     encoded = await loop.run_in_executor(_encoding_executor, encode_image, source)
-    image = PostImage(owner_id=owner.id, width=encoded.width, height=encoded.height)
+    async with session_factory.begin() as session:
+        return await store_image(
+            session, owner_id=owner_id, encoded=encoded, upload_directory=upload_directory
+        )
+
+
+async def store_image(
+    session: AsyncSession, *, owner_id: UUID, encoded: EncodedImage, upload_directory: Path
+) -> PostImage:
+    image = PostImage(owner_id=owner_id, width=encoded.width, height=encoded.height)
     session.add(image)
     await session.flush()
     for size, content in encoded.content_by_size.items():

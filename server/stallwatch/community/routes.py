@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Query, UploadFile
 from fastapi.responses import FileResponse
 
-from stallwatch.accounts.dependencies import Member, UnbannedMember
+from stallwatch.accounts.dependencies import DetachedUnbannedMember, Member, UnbannedMember
 from stallwatch.community import comments, images, name_check, post_queries, posts
 from stallwatch.community.image_encoding import ImageSize
 from stallwatch.community.schemas import (
@@ -18,7 +18,7 @@ from stallwatch.community.schemas import (
     PostListParameters,
     PostResponse,
 )
-from stallwatch.dependencies import AppSettings, DatabaseSession
+from stallwatch.dependencies import AppSessionFactory, AppSettings, DatabaseSession
 from stallwatch.pagination import PageParameters
 from stallwatch.schemas import Page
 
@@ -105,12 +105,15 @@ async def delete_comment(
 
 @router.post("/images", status_code=201)
 async def upload_image(
-    file: UploadFile, user: UnbannedMember, session: DatabaseSession, settings: AppSettings
+    file: UploadFile,
+    user: DetachedUnbannedMember,
+    session_factory: AppSessionFactory,
+    settings: AppSettings,
 ) -> ImageResponse:
     """JPEG, PNG or WebP, up to 10 MB and 50 megapixels."""
-    image = await images.store_image(
-        session,
-        owner=user,
+    image = await images.process_upload(
+        session_factory,
+        owner_id=user.id,
         source=file.file,
         byte_count=file.size or 0,
         upload_directory=settings.upload_directory,

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from stallwatch.clock import get_current_time
+from stallwatch.community.image_encoding import encode_image
 from stallwatch.community.images import (
     MAX_IMAGE_BYTES,
     UNATTACHED_IMAGE_LIFETIME,
@@ -114,6 +115,27 @@ async def test_uploads_are_rate_limited(author_client):
         await upload_image(author_client)
 
     assert (await post_image(author_client, create_image_bytes())).status_code == 429
+
+
+async def test_refused_uploads_count_toward_rate_limit(author_client):
+    for _ in range(UPLOAD_RATE_LIMIT.max_hits):
+        await post_image(author_client, b"plain text")
+
+    assert (await post_image(author_client, b"plain text")).status_code == 429
+
+
+async def test_upload_holds_no_connection_while_encoding(engine, author_client, monkeypatch):
+    connection_counts = []
+
+    def count_connections_and_encode(source):
+        connection_counts.append(engine.pool.checkedout())
+        return encode_image(source)
+
+    monkeypatch.setattr("stallwatch.community.images.encode_image", count_connections_and_encode)
+
+    await upload_image(author_client)
+
+    assert connection_counts == [0]
 
 
 async def test_edit_deletes_files_of_removed_image(author_client, settings):

@@ -14,6 +14,7 @@ from dev.fakes.mail.mailbox import Mailbox
 from stallwatch.accounts.blocks import block_user
 from stallwatch.api import create_app
 from stallwatch.cli import migrate_database
+from stallwatch.community.image_encoding import encode_image
 from stallwatch.community.images import store_image
 from stallwatch.database import create_engine, create_session_factory
 from stallwatch.planner.models import SaveKind
@@ -76,9 +77,8 @@ async def create_member_content(session, member, settings):
     image = community.create_image_bytes()
     await store_image(
         session,
-        owner=member,
-        source=BytesIO(image),
-        byte_count=len(image),
+        owner_id=member.id,
+        encoded=encode_image(BytesIO(image)),
         upload_directory=settings.upload_directory,
     )
 
