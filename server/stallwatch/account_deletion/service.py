@@ -3,13 +3,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from stallwatch.accounts.models import User
 from stallwatch.accounts.users import delete_user
 from stallwatch.community.images import delete_user_images
+from stallwatch.community.posts import anonymize_user_content
 from stallwatch.errors import UnauthorizedError
 from stallwatch.recruitment.join_requests import remove_user_from_recruits
 from stallwatch.settings import Settings
 
 
 async def delete_account_data(session: AsyncSession, *, user: User, settings: Settings) -> None:
-    # Recruits are locked before the user, in the same order as when a join request is answered.
+    # Content is locked before its author, in the order of a comment, report or join request.
+    await anonymize_user_content(session, user_id=user.id)
     await remove_user_from_recruits(session, user_id=user.id)
     # The lock waits for the user's uploads in flight, and rereads a ban that was set just now.
     if not await session.get(User, user.id, with_for_update=True, populate_existing=True):

@@ -1,10 +1,10 @@
-"""Creation, editing and deletion of posts."""
+"""Creation, editing, deletion and anonymization of posts."""
 
 from datetime import timedelta
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,7 +12,7 @@ from stallwatch.accounts.models import User
 from stallwatch.clock import get_current_time
 from stallwatch.community.errors import PostHiddenError
 from stallwatch.community.images import replace_post_images
-from stallwatch.community.models import Board, Post
+from stallwatch.community.models import Board, Comment, Post
 from stallwatch.community.name_check import compute_skeleton
 from stallwatch.community.post_queries import get_post
 from stallwatch.community.schemas import PostContent, PostCreate, PostResponse
@@ -118,3 +118,11 @@ async def _apply_edit(
         setattr(post, column_name, value)
     if (post.title, post.body, post.suspect_name) != previous_text:
         post.edited_at = get_current_time()
+
+
+async def anonymize_user_content(session: AsyncSession, *, user_id: UUID) -> None:
+    """Remove the author from the user's posts and comments."""
+    for model in (Post, Comment):
+        await session.execute(
+            update(model).where(model.author_id == user_id).values(author_id=None)
+        )

@@ -7,6 +7,9 @@ from sqlalchemy import text
 from stallwatch.accounts.models import Block, Locale
 from stallwatch.accounts.users import get_or_create_user
 from stallwatch.clock import get_current_time
+from stallwatch.community import comments
+from stallwatch.community.schemas import CommentCreate
+from stallwatch.community.visibility import get_readable_post
 from stallwatch.migration import load_metadata
 from stallwatch.planner.models import SaveKind
 from tests.factories.accounts import create_user
@@ -15,6 +18,7 @@ from tests.factories.community import create_comment, create_post, upload_image
 from tests.factories.moderation import build_report_body
 from tests.factories.planner import create_saves
 from tests.factories.recruitment import create_join_request, create_recruit
+from tests.faults.locks import wait_until_blocked
 
 EMAIL = "mirelle@example.com"
 
@@ -130,6 +134,19 @@ async def test_accept_racing_deletion_leaves_slot_free(session, sign_in, user, m
 
     await session.refresh(recruit)
     assert recruit.filled == 0
+
+
+async def test_comment_racing_deletion_does_not_deadlock(engine, session, user, member, other_user):
+    post = await create_post(session, user)
+    await get_readable_post(session, post_id=post.id, viewer=other_user, lock=True)
+    deletion = asyncio.create_task(member.delete("/me"))
+    await wait_until_blocked(engine)
+
+    request = CommentCreate(body="Thanks")
+    await comments.create_comment(session, post_id=post.id, author=other_user, request=request)
+    await session.commit()
+
+    assert (await deletion).status_code == 204
 
 
 async def test_concurrent_deletions_succeed_once(member):

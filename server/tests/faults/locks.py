@@ -23,6 +23,13 @@ async def hold_lock(engine, statement):
         yield lambda: wait_until(lambda: fetch_values(engine, query, pid=holder_pid))
 
 
+async def wait_until_blocked(engine):
+    """Wait until any session of the database waits for a lock."""
+    query = """SELECT pid FROM pg_stat_activity
+        WHERE datname = current_database() AND wait_event_type = 'Lock'"""
+    await wait_until(lambda: fetch_values(engine, query))
+
+
 async def fetch_job_lock_holders(engine, job_name):
     return await fetch_values(
         engine,
