@@ -15,7 +15,12 @@ from stallwatch.accounts.nicknames import (
 from stallwatch.schemas import ApiModel, InputText
 from stallwatch.user_text import clean_line
 
-Email = Annotated[InputText, Field(max_length=MAX_EMAIL_LENGTH), AfterValidator(normalize_email)]
+Email = Annotated[
+    str,
+    Field(max_length=MAX_EMAIL_LENGTH),
+    BeforeValidator(clean_line),
+    AfterValidator(normalize_email),
+]
 Nickname = Annotated[
     str,
     Field(min_length=MIN_NICKNAME_LENGTH, max_length=MAX_NICKNAME_LENGTH),
@@ -31,7 +36,7 @@ class SignInCodeRequest(ApiModel):
 
 class SignInRequest(ApiModel):
     email: Email
-    code: InputText = Field(max_length=32)
+    code: Annotated[str, Field(max_length=32), BeforeValidator(clean_line)]
     locale: Locale = Field(default=Locale.EN, description="The language of a new account.")
 
     @field_validator("code")

@@ -2,18 +2,18 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, ValidationInfo, field_validator
+from pydantic import BeforeValidator, Field, ValidationInfo, field_validator
 
 from stallwatch.alerts.models import AlertEventKind, AlertReferenceType, AlertType
 from stallwatch.catalog.models import ItemCategory
 from stallwatch.game_server import GameServer
-from stallwatch.market.field_types import Price, Refine
-from stallwatch.schemas import ApiModel, CatalogId, InputText
+from stallwatch.market.field_types import Percent, Price, Refine
+from stallwatch.schemas import ApiModel, CatalogId
+from stallwatch.user_text import clean_line
 
 MAX_ENABLED_RULES = 20
 
-Keyword = Annotated[InputText, Field(min_length=2, max_length=40)]
-DiscountPercent = Annotated[int, Field(ge=1, le=99)]
+Keyword = Annotated[str, Field(min_length=2, max_length=40), BeforeValidator(clean_line)]
 
 RULE_TYPES_BY_FIELD = {
     "item_id": (AlertType.LISTING, AlertType.OUTFIT),
@@ -30,7 +30,7 @@ class AlertConditions(ApiModel):
     item_id: CatalogId | None = None
     max_price: Price | None = None
     min_refine: Refine | None = None
-    min_discount_percent: DiscountPercent | None = None
+    min_discount_percent: Percent | None = None
 
     @field_validator(*RULE_TYPES_BY_FIELD)
     @classmethod
@@ -58,7 +58,7 @@ class AlertRuleUpdate(ApiModel):
     item_id: CatalogId | None = None
     max_price: Price | None = None
     min_refine: Refine | None = None
-    min_discount_percent: DiscountPercent | None = None
+    min_discount_percent: Percent | None = None
     enabled: bool | None = None
 
 

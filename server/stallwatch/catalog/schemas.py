@@ -1,13 +1,16 @@
-from pydantic import Field
+from typing import Annotated
+
+from pydantic import BeforeValidator, Field
 
 from stallwatch.catalog.models import ItemCategory
 from stallwatch.catalog.vocabulary import Element, ItemType, Race, Size
 from stallwatch.pagination import PageParameters
-from stallwatch.schemas import ApiModel, InputText
+from stallwatch.schemas import ApiModel
+from stallwatch.user_text import clean_line
 
 
 class CatalogSearchParameters(PageParameters):
-    q: InputText = Field(default="", max_length=100)
+    q: Annotated[str, Field(max_length=100), BeforeValidator(clean_line)] = ""
 
 
 class ItemSearchParameters(CatalogSearchParameters):

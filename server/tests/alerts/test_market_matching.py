@@ -39,6 +39,7 @@ def match_events(session, job_context):
     ("rule", "listing", "is_match"),
     [
         ({"keyword": "poring card"}, {}, True),
+        ({"keyword": "\ufeffPoring\u200b Card"}, {}, True),
         ({"keyword": "ＰＯＲＩＮＧＣＡＲＤ"}, {}, True),
         ({"keyword": "Poring Card"}, {"item_id": 4005, "item_name": "Santa Poring Card"}, True),
         ({"keyword": "Santa Poring Hat"}, {"item_name": "Santa Poring Card"}, False),
@@ -131,6 +132,14 @@ async def test_deal_rule_compares_reference_price(session, match_events, price, 
     await create_listings(session, [1_000_000] * 5 + [price])
 
     assert [event.body for event in await match_events()] == bodies
+
+
+async def test_freak_price_fires_rule(session, user, match_events):
+    await create_rule(session, user, max_price=100_000)
+
+    await create_listings(session, [1, 400_000, 420_000, 450_000, 480_000])
+
+    assert [event.body.partition(" ·")[0] for event in await match_events()] == ["1 z"]
 
 
 async def test_deal_rule_ignores_prices_of_other_refines(session, user, match_events):
