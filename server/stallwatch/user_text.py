@@ -1,6 +1,9 @@
 """Cleaning of typed and pasted text, applied before the length checks."""
 
 import re
+from typing import Annotated
+
+from pydantic import BeforeValidator, Field
 
 from stallwatch.schemas import clean_text
 
@@ -22,3 +25,7 @@ def clean_line(value: object) -> object:
     """Return `clean_paragraphs(value)` with each run of whitespace as one space."""
     cleaned = clean_paragraphs(value)
     return " ".join(cleaned.split()) if isinstance(cleaned, str) else cleaned
+
+
+# The game allows 23 characters.
+CharacterName = Annotated[str, Field(min_length=1, max_length=23), BeforeValidator(clean_line)]

@@ -1,6 +1,7 @@
-"""Creates, changes and deletes user rows."""
+"""Creates, changes, locks and deletes user rows."""
 
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
@@ -12,7 +13,7 @@ from stallwatch.accounts.keyed_hash import hash_email
 from stallwatch.accounts.models import Locale, SignInCode, User
 from stallwatch.accounts.nicknames import generate_nickname, is_reserved_nickname
 from stallwatch.accounts.schemas import AccountUpdate
-from stallwatch.errors import ConflictError, NotFoundError
+from stallwatch.errors import ConflictError, NotFoundError, UnauthorizedError
 from stallwatch.normalization import normalize_text
 from stallwatch.rate_limits.service import RateLimit, enforce_rate_limit
 from stallwatch.settings import Settings
@@ -95,3 +96,10 @@ async def delete_user(session: AsyncSession, *, user: User, settings: Settings) 
     await session.execute(delete(SignInCode).where(SignInCode.email_hash == email_hash))
     await session.execute(delete(User).where(User.id == user.id))
     await publish_signal(session, Channel.TOKEN_REVOKED, str(user.id))
+
+
+async def lock_account(session: AsyncSession, *, user_id: UUID) -> None:
+    """Serialize the user's own writes, so that a per-account limit holds until the commit."""
+    statement = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
+    if await session.scalar(statement) is None:
+        raise UnauthorizedError("The account was deleted")

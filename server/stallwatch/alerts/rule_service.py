@@ -10,7 +10,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from stallwatch.accounts.models import User
+from stallwatch.accounts.users import lock_account
 from stallwatch.alerts.models import AlertRule
 from stallwatch.alerts.rule_terms import ITEM_RULE_TYPES, parse_rule_terms
 from stallwatch.alerts.schemas import (
@@ -23,7 +23,7 @@ from stallwatch.alerts.schemas import (
 )
 from stallwatch.catalog.models import Item
 from stallwatch.clock import get_current_time
-from stallwatch.errors import ConflictError, InvalidFieldError, NotFoundError, UnauthorizedError
+from stallwatch.errors import ConflictError, InvalidFieldError, NotFoundError
 from stallwatch.pagination import PageParameters, fetch_newest_first
 from stallwatch.rate_limits.service import RateLimit, enforce_rate_limit
 from stallwatch.schemas import Page
@@ -161,9 +161,7 @@ def _merge_conditions(rule: AlertRule, changes: AlertRuleUpdate) -> AlertConditi
 
 async def _lock_rules(session: AsyncSession, user_id: UUID) -> list[AlertRule]:
     """Return the user's rules. The lock on the user's row serializes concurrent changes."""
-    lock_user = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
-    if await session.scalar(lock_user) is None:
-        raise UnauthorizedError("The account was deleted")
+    await lock_account(session, user_id=user_id)
     await enforce_rate_limit(session, RULE_WRITE_LIMIT, subject=user_id)
     return list(await session.scalars(select(AlertRule).where(AlertRule.user_id == user_id)))
 

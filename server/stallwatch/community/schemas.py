@@ -9,7 +9,7 @@ from stallwatch.community.models import Board, ContentState
 from stallwatch.game_server import GameServer
 from stallwatch.pagination import PageParameters
 from stallwatch.schemas import ApiModel
-from stallwatch.user_text import clean_line, clean_paragraphs
+from stallwatch.user_text import CharacterName, clean_line, clean_paragraphs
 
 MAX_IMAGES_PER_POST = 5
 
@@ -18,7 +18,6 @@ PostBody = Annotated[str, Field(max_length=5000), BeforeValidator(clean_paragrap
 CommentBody = Annotated[
     str, Field(min_length=1, max_length=1000), BeforeValidator(clean_paragraphs)
 ]
-SuspectName = Annotated[str, Field(min_length=1, max_length=23), BeforeValidator(clean_line)]
 SearchQuery = Annotated[str, Field(max_length=80), BeforeValidator(clean_line)]
 IdempotencyKey = Annotated[
     UUID | None, Field(description="A repeated request with the same key creates nothing new.")
@@ -30,7 +29,7 @@ class PostContent(ApiModel):
     body: PostBody = ""
     image_ids: list[UUID] = Field(default_factory=list, max_length=MAX_IMAGES_PER_POST)
     server: GameServer | None = Field(default=None, description="Required on the scam board.")
-    suspect_name: SuspectName | None = Field(
+    suspect_name: CharacterName | None = Field(
         default=None, description="Required on the scam board."
     )
 
@@ -84,7 +83,7 @@ class CommentResponse(ApiModel):
 
 
 class NameCheckParameters(ApiModel):
-    name: SuspectName
+    name: CharacterName
     server: GameServer | None = None
 
 

@@ -7,9 +7,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from stallwatch.accounts.models import User
+from stallwatch.accounts.users import lock_account
 from stallwatch.clock import get_current_time
-from stallwatch.errors import ConflictError, UnauthorizedError
+from stallwatch.errors import ConflictError
 from stallwatch.pagination import PageParameters, fetch_newest_first
 from stallwatch.planner.models import Save, SaveKind
 from stallwatch.planner.schemas import SaveInput
@@ -34,13 +34,6 @@ def _match_live_saves(user_id: UUID, kind: SaveKind) -> ColumnElement[bool]:
     return and_(Save.user_id == user_id, Save.kind == kind, Save.content.is_not(None))
 
 
-async def _lock_user(session: AsyncSession, user_id: UUID) -> None:
-    """Serialize one user's writes, so that the count and the comparison hold until the commit."""
-    statement = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
-    if await session.scalar(statement) is None:
-        raise UnauthorizedError("The account was deleted")
-
-
 async def list_saves(
     session: AsyncSession, *, user_id: UUID, kind: SaveKind, page: PageParameters
 ) -> tuple[Sequence[Save], str | None]:
@@ -54,7 +47,7 @@ async def put_save(
     session: AsyncSession, *, user_id: UUID, kind: SaveKind, save_id: UUID, body: SaveInput
 ) -> Save:
     """Store `body` unless the stored version is later, and return the version that won."""
-    await _lock_user(session, user_id)
+    await lock_account(session, user_id=user_id)
     # A timestamp from a clock that is ahead would beat every later edit from other devices.
     updated_at = max(MIN_UPDATED_AT, min(body.updated_at, get_current_time())).astimezone(UTC)
     save = await session.get(Save, (user_id, kind, save_id))
@@ -79,7 +72,7 @@ async def delete_save(
     session: AsyncSession, *, user_id: UUID, kind: SaveKind, save_id: UUID
 ) -> None:
     """Write a tombstone, also for an unknown `save_id`: its upload may still be in flight."""
-    await _lock_user(session, user_id)
+    await lock_account(session, user_id=user_id)
     await enforce_rate_limit(session, DELETION_RATE_LIMIT, subject=user_id)
     await session.merge(
         Save(user_id=user_id, kind=kind, id=save_id, content=None, updated_at=get_current_time())

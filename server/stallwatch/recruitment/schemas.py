@@ -14,10 +14,9 @@ from stallwatch.recruitment.models import (
     RecruitState,
 )
 from stallwatch.schemas import ApiModel
-from stallwatch.user_text import clean_line
+from stallwatch.user_text import CharacterName, clean_line
 
 RecruitTitle = Annotated[str, Field(min_length=2, max_length=80), BeforeValidator(clean_line)]
-CharacterName = Annotated[str, Field(min_length=1, max_length=23), BeforeValidator(clean_line)]
 BaseLevel = Annotated[int, Field(ge=1, le=300)]
 
 
