@@ -7,6 +7,7 @@ export function buildPost(overrides: Partial<Post> = {}): Post {
   return {
     id: 'post-1',
     board: 'free',
+    authorId: OTHER_AUTHOR.id,
     author: OTHER_AUTHOR,
     title: 'Where to farm Elunium',
     body: '',
@@ -26,6 +27,7 @@ export function buildComment(body: string): PostComment {
   return {
     id: body,
     postId: 'post-1',
+    authorId: OTHER_AUTHOR.id,
     author: OTHER_AUTHOR,
     body,
     state: 'visible',

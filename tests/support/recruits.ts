@@ -3,6 +3,7 @@ import type { JoinRequest, Recruit } from '@/lib/recruitment/recruit';
 export function buildRecruit(overrides: Partial<Recruit> = {}): Recruit {
   return {
     id: 'recruit-1',
+    authorId: 'owner-1',
     author: { id: 'owner-1', nickname: 'Torvald' },
     server: 'RO',
     kind: 'party',
@@ -28,6 +29,7 @@ export function buildJoinRequest(overrides: Partial<JoinRequest> = {}): JoinRequ
   return {
     id: 'request-1',
     recruitId: 'recruit-1',
+    userId: 'applicant-1',
     user: { id: 'applicant-1', nickname: 'Juniper' },
     characterName: 'Kestrel',
     state: 'pending',

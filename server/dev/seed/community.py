@@ -39,10 +39,16 @@ async def seed_community(session: AsyncSession, *, settings: Settings) -> None:
 
 async def _add_post(session: AsyncSession, seed_post: SeedPost, settings: Settings) -> Post:
     author = await seed_user(session, nickname=seed_post.author, settings=settings)
+    post_content = PostContent(
+        title=seed_post.title,
+        body=seed_post.body,
+        server=seed_post.server,
+        suspect_name=seed_post.suspect_name,
+    )
     post = Post(
         author=author,
         created_at=get_current_time() - timedelta(minutes=seed_post.age_minutes),
-        **build_post_columns(seed_post.board, PostContent.model_validate(seed_post)),
+        **build_post_columns(seed_post.board, post_content),
     )
     session.add(post)
     await session.flush()

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import BeforeValidator, ConfigDict, Field
+from pydantic import AliasChoices, BeforeValidator, ConfigDict, Field
 
 from stallwatch.accounts.authors import Author
 from stallwatch.community.models import Board, ContentState
@@ -27,7 +27,12 @@ IdempotencyKey = Annotated[
 class PostContent(ApiModel):
     title: PostTitle
     body: PostBody = ""
-    image_ids: list[UUID] = Field(default_factory=list, max_length=MAX_IMAGES_PER_POST)
+    image_ids: list[UUID] = Field(
+        default_factory=list,
+        max_length=MAX_IMAGES_PER_POST,
+        validation_alias=AliasChoices("imageIds", "images"),
+        description="Ids from `POST /images`. Also accepted as `images`.",
+    )
     server: GameServer | None = Field(default=None, description="Required on the scam board.")
     suspect_name: CharacterName | None = Field(
         default=None, description="Required on the scam board."
@@ -55,6 +60,7 @@ class PostResponse(ApiModel):
 
     id: UUID
     board: Board
+    author_id: UUID | None
     author: Author | None = Field(description="Null after the account is deleted.")
     title: str
     body: str
@@ -76,6 +82,7 @@ class CommentCreate(ApiModel):
 class CommentResponse(ApiModel):
     id: UUID
     post_id: UUID
+    author_id: UUID | None
     author: Author | None = Field(description="Null after the account is deleted.")
     body: str
     state: ContentState

@@ -60,6 +60,7 @@ class JoinRequestAnswer(ApiModel):
 class JoinRequestResponse(ApiModel):
     id: UUID
     recruit_id: UUID
+    user_id: UUID
     user: Author
     character_name: str
     state: JoinRequestState
@@ -70,6 +71,7 @@ class RecruitResponse(ApiModel):
     model_config = ConfigDict(json_schema_serialization_defaults_required=True)
 
     id: UUID
+    author_id: UUID | None
     author: Author | None = Field(description="Null after the account is deleted.")
     server: GameServer
     kind: RecruitKind

@@ -32,6 +32,15 @@ async def test_post_lists_images_in_the_given_order(author_client):
     assert post["images"] == [{"id": id_, "width": 40, "height": 20} for id_ in image_ids]
 
 
+async def test_post_accepts_image_ids_as_images(author_client):
+    image_id = await upload_image(author_client)
+    request = {"board": "free", "title": "Screenshots", "images": [image_id]}
+
+    post = (await author_client.post("/posts", json=request)).json()
+
+    assert [image["id"] for image in post["images"]] == [image_id]
+
+
 @pytest.mark.parametrize("size", ["full", "thumbnail"])
 async def test_attached_image_is_served_to_members(author_client, reader_client, size):
     image_id = await upload_image(author_client)

@@ -37,6 +37,14 @@ async def test_post_exposes_only_author_id_and_nickname(session, author, reader_
     assert response.json()["author"] == {"id": str(author.id), "nickname": author.nickname}
 
 
+async def test_post_and_comment_have_author_id(author, author_client):
+    post = (await author_client.post("/posts", json=FREE_POST)).json()
+
+    response = await author_client.post(f"/posts/{post['id']}/comments", json={"body": "Up"})
+
+    assert post["authorId"] == response.json()["authorId"] == str(author.id)
+
+
 async def test_pages_cover_posts_with_equal_timestamps_once(session, author, reader_client):
     now = get_current_time()
     posts = [await create_post(session, author, created_at=now) for _ in range(5)]
