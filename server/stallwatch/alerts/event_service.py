@@ -1,9 +1,9 @@
-"""Reading, marking and expiring the events of the Inbox."""
+"""Reading, marking and deleting the events of the Inbox."""
 
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, exists, func, select, update
+from sqlalchemy import ColumnElement, and_, delete, exists, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.accounts.authors import is_not_blocked
@@ -70,6 +70,22 @@ async def mark_all_events_read(session: AsyncSession, *, user_id: UUID) -> None:
         update(AlertEvent).where(AlertEvent.user_id == user_id, ~AlertEvent.read).values(read=True)
     )
     await publish_inbox_changed(session, user_ids=[user_id])
+
+
+async def delete_quoting_events(
+    session: AsyncSession, *, actor_id: UUID, reference_id: UUID, text: str
+) -> None:
+    """Delete the events that repeat the actor's `text`. Their unsent pushes are then dropped."""
+    user_ids = await session.scalars(
+        delete(AlertEvent)
+        .where(
+            AlertEvent.actor_id == actor_id,
+            AlertEvent.ref_id == str(reference_id),
+            or_(AlertEvent.title == text, AlertEvent.body == text),
+        )
+        .returning(AlertEvent.user_id)
+    )
+    await publish_inbox_changed(session, user_ids=set(user_ids))
 
 
 async def delete_expired_events(session: AsyncSession) -> None:

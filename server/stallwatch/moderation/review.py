@@ -7,7 +7,8 @@ from sqlalchemy import exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.accounts.models import User
-from stallwatch.community.models import ContentState, Post
+from stallwatch.alerts.event_service import delete_quoting_events
+from stallwatch.community.models import Comment, ContentState, Post
 from stallwatch.errors import ConflictError, NotFoundError
 from stallwatch.moderation.action_log import record_target_action
 from stallwatch.moderation.models import ActionType, Report, ReportCase, ReportStatus, TargetType
@@ -83,6 +84,20 @@ async def set_content_state(
         _apply_decision(
             session, target_type, target, case, is_hidden=is_hidden, moderator=moderator
         )
+    if is_hidden:
+        await _remove_from_inboxes(session, target)
+
+
+async def _remove_from_inboxes(session: AsyncSession, target: Target) -> None:
+    """Events hold a copy of a comment or a recruit's title. A post reaches no other Inbox."""
+    if isinstance(target, Post) or target.author_id is None:
+        return
+    reference_id, text = (
+        (target.post_id, target.body) if isinstance(target, Comment) else (target.id, target.title)
+    )
+    await delete_quoting_events(
+        session, actor_id=target.author_id, reference_id=reference_id, text=text
+    )
 
 
 async def dismiss_case(session: AsyncSession, *, case_id: UUID, moderator: User) -> None:

@@ -1,6 +1,14 @@
+from sqlalchemy import select
+
+from stallwatch.alerts.party_matching import match_recruit
+from stallwatch.community.models import Comment
+from stallwatch.game_server import GameServer
+from stallwatch.recruitment.recruits import PURPOSE_LABELS
 from tests.factories.accounts import create_user
+from tests.factories.alerts import create_rule, fetch_events
 from tests.factories.community import create_comment
 from tests.factories.moderation import build_report_body, create_reports
+from tests.factories.recruitment import create_recruit
 
 
 async def list_cases(client):
@@ -149,3 +157,32 @@ async def test_log_outlives_target_and_author(session, author, post, moderator_c
 
     [action] = await list_actions(moderator_client)
     assert (action["targetType"], action["target"], action["subject"]) == ("post", None, None)
+
+
+async def test_hidden_comment_leaves_inbox(session, post, member_client, moderator_client):
+    for body in ("Rude", "Kind"):
+        await member_client.post(f"/posts/{post.id}/comments", json={"body": body})
+    comment = await session.scalar(select(Comment).filter_by(body="Rude"))
+
+    await set_state(moderator_client, comment, "hidden")
+
+    assert [event.body for event in await fetch_events(session)] == ["Kind"]
+
+
+async def test_hidden_recruit_leaves_inbox(session, author, moderator, moderator_client):
+    recruit = await create_recruit(session, author)
+    await create_rule(session, moderator, type="party", keyword=recruit.title)
+    await match_recruit(
+        session,
+        recruit_id=recruit.id,
+        author_id=author.id,
+        server=GameServer.ROZ,
+        title=recruit.title,
+        purpose_labels=PURPOSE_LABELS[recruit.purpose],
+    )
+    await session.commit()
+    assert len(await fetch_events(session)) == 1
+
+    await set_state(moderator_client, recruit, "hidden")
+
+    assert await fetch_events(session) == []
