@@ -70,15 +70,15 @@ async def _run_worker_until_signal(settings: Settings) -> None:
         await task
 
 
-@cli.command()
-def migrate() -> None:
+@cli.command("migrate")
+def run_migrations() -> None:
     """Upgrade the schema, and load the starter catalog unless a full one was imported."""
     asyncio.run(migrate_database(DatabaseSettings().database_url))
     typer.echo("The database is up to date.")
 
 
-@cli.command()
-def serve(
+@cli.command("serve")
+def serve_api(
     port: Annotated[int, typer.Option(min=1, max=65535)],
     host: str = "127.0.0.1",
     workers: Annotated[int, typer.Option(min=1)] = 1,
@@ -106,8 +106,8 @@ def serve(
     )
 
 
-@cli.command()
-def worker() -> None:
+@cli.command("worker")
+def start_worker() -> None:
     """Run the crawl, matching, push and cleanup jobs."""
     settings = Settings()
     validate_source_settings(settings)

@@ -37,7 +37,7 @@ class ControlConnection:
                 channel, lambda _connection, _pid, _channel, payload: on_payload(str(payload))
             )
 
-    async def monitor(self) -> None:
+    async def monitor_health(self) -> None:
         """Raise as soon as the connection closes, or a heartbeat times out."""
         has_closed = asyncio.Event()
         self._connection.add_termination_listener(lambda _connection: has_closed.set())
@@ -86,7 +86,7 @@ class SupervisedDatabase:
         logger.info("database_connected")
         control = ControlConnection(connection)
         # Not a TaskGroup: it would replace a cancellation with the errors of the terminations.
-        tasks = [asyncio.create_task(control.monitor()), asyncio.create_task(task(control))]
+        tasks = [asyncio.create_task(control.monitor_health()), asyncio.create_task(task(control))]
         try:
             finished_tasks, _ = await asyncio.wait(tasks, return_when=asyncio.FIRST_EXCEPTION)
             for finished_task in finished_tasks:

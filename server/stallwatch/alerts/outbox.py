@@ -95,7 +95,7 @@ async def record_push_results(
             entry.next_push_at = now + BATCH_WINDOW
         else:
             entry.failure_count += 1
-            entry.next_push_at = now + calculate_retry_delay(entry.failure_count)
+            entry.next_push_at = now + compute_retry_delay(entry.failure_count)
 
 
 async def delete_unregistered_devices(
@@ -110,7 +110,7 @@ async def delete_unregistered_devices(
         await session.execute(delete(Device).where(Device.id.in_(device_ids)))
 
 
-def calculate_retry_delay(failure_count: int) -> timedelta:
+def compute_retry_delay(failure_count: int) -> timedelta:
     return timedelta(seconds=min(2**failure_count, MAX_RETRY_DELAY_SECONDS))
 
 

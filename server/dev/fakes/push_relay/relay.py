@@ -56,7 +56,7 @@ class FakeRelay:
             lambda: asyncio.Queue(MAX_UNDELIVERED_PUSHES)
         )
 
-    def accept(self, notification: Notification) -> list[dict[str, str]]:
+    def accept_notification(self, notification: Notification) -> list[dict[str, str]]:
         """Deliver `notification` and return gorush's log entry for each token that failed."""
         logs = []
         for token in notification.tokens:
@@ -97,7 +97,7 @@ def create_relay_app(relay: FakeRelay) -> FastAPI:
     app = FastAPI(openapi_url=None)
 
     @app.post("/api/push")
-    async def push(body: PushRequest, request: Request) -> Response:
+    async def accept_pushes(body: PushRequest, request: Request) -> Response:
         relay.request_count += 1
         relay.last_authorization = request.headers.get("Authorization")
         match relay.controls.mode:
@@ -108,7 +108,11 @@ def create_relay_app(relay: FakeRelay) -> FastAPI:
                 return Response(status_code=int(relay.controls.mode))
             case Mode.GARBAGE:
                 return HTMLResponse(b"<html>\xff\x00</html>")
-        logs = [log for notification in body.notifications for log in relay.accept(notification)]
+        logs = [
+            log
+            for notification in body.notifications
+            for log in relay.accept_notification(notification)
+        ]
         token_count = sum(len(notification.tokens) for notification in body.notifications)
         return JSONResponse({"success": "ok", "counts": token_count, "logs": logs})
 

@@ -16,4 +16,5 @@ def serve_stall_site(
     uvicorn.run(app, host="127.0.0.1", port=port, log_level="warning", timeout_graceful_shutdown=1)
 
 
-typer.run(serve_stall_site)
+if __name__ == "__main__":
+    typer.run(serve_stall_site)

@@ -1,4 +1,4 @@
-"""The JSON routes under /control, with which tests and developers steer the fake."""
+"""The JSON routes under /control, with which tests and developers control the fake."""
 
 from dataclasses import dataclass, field
 from typing import Literal
