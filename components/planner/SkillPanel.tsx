@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SkillGlyph } from '@/components/planner/SkillGlyph';
 import { Badge } from '@/components/ui/Badge';
@@ -17,6 +17,8 @@ import {
   getSkillState,
   type SkillRequirement,
 } from '@/lib/planner/prerequisites';
+
+const MIN_FULL_PANEL_WIDTH = 350;
 
 interface SkillPanelProps {
   tree: SkillTree;
@@ -46,6 +48,11 @@ function RefusalNotice({ refusal }: { refusal: BuildRefusal }) {
 export function SkillPanel(props: SkillPanelProps) {
   const { tree, build, skill, missingPrerequisites, refusal, onAction, onClose } = props;
   const isLocked = missingPrerequisites.length > 0;
+  const { width, fontScale } = useWindowDimensions();
+  // On a narrow screen the panel would cover the grid, so it drops what the state does not need.
+  const isCompact = width / fontScale < MIN_FULL_PANEL_WIDTH;
+  const hasDescription = !(isCompact && refusal);
+  const hasLevelButtons = !(isCompact && isLocked);
   return (
     <View
       role="region"
@@ -54,14 +61,20 @@ export function SkillPanel(props: SkillPanelProps) {
       style={SHADOWS.bottomBar}
     >
       <View className="flex-row items-center gap-3">
-        <SkillGlyph icon={skill.icon} state={getSkillState(tree, build, skill)} size={48} />
+        <SkillGlyph
+          icon={skill.icon}
+          state={getSkillState(tree, build, skill)}
+          size={isCompact ? 36 : 48}
+        />
         <View className="flex-1">
           <Text role="heading" variant="heading">
             {skill.name}
           </Text>
-          <Text variant="caption" color="textMuted">
-            {skill.description}
-          </Text>
+          {hasDescription && (
+            <Text variant="caption" color="textMuted">
+              {skill.description}
+            </Text>
+          )}
         </View>
         <View className="-mx-2 -mt-2 self-start">
           <IconButton
@@ -79,23 +92,27 @@ export function SkillPanel(props: SkillPanelProps) {
           {t('planner.needs', { requirements: formatRequirements(missingPrerequisites) })}
         </Text>
       )}
-      <View className="flex-row items-center gap-1">
-        <IconButton
-          icon="remove"
-          fill="muted"
-          label={t('common.decrease', { label: skill.name })}
-          onPress={() => onAction({ type: 'removeLevel', skill })}
-        />
-        <Text variant="title" aria-live="polite" className="min-w-8 text-center">
-          {getSkillLevel(build, skill.id)}
-        </Text>
-        <IconButton
-          icon="add"
-          fill="muted"
-          label={t('common.increase', { label: skill.name })}
-          onPress={() => onAction({ type: 'addLevel', skill })}
-        />
-        <View className="flex-1 flex-row justify-end pl-2">
+      <View className="flex-row items-center gap-3">
+        {hasLevelButtons && (
+          <View className="flex-row items-center gap-1">
+            <IconButton
+              icon="remove"
+              fill="muted"
+              label={t('common.decrease', { label: skill.name })}
+              onPress={() => onAction({ type: 'removeLevel', skill })}
+            />
+            <Text variant="title" aria-live="polite" className="min-w-8 text-center">
+              {getSkillLevel(build, skill.id)}
+            </Text>
+            <IconButton
+              icon="add"
+              fill="muted"
+              label={t('common.increase', { label: skill.name })}
+              onPress={() => onAction({ type: 'addLevel', skill })}
+            />
+          </View>
+        )}
+        <View className="flex-1 flex-row justify-end">
           {isLocked ? (
             <Button
               isCompact

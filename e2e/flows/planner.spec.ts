@@ -47,6 +47,7 @@ test("a guest's Knight build appears on a second device after sign-in on both", 
   page,
   openDevice,
 }) => {
+  test.slow(true, 'It starts the app three times and signs in twice.');
   await page.goto('/skill-simulator');
   await selectJob(page, 'Knight');
   await tapSkill(page, 'Peco Peco Riding');
