@@ -4,11 +4,10 @@ import type { ScreenProps } from '@/app/navigation/stack';
 import { NameCheckResult } from '@/components/community/NameCheckResult';
 import { Screen } from '@/components/navigation/Screen';
 import { ScrollBody } from '@/components/navigation/ScrollBody';
-import { SERVER_OPTIONS } from '@/components/navigation/ServerSwitch';
+import { ServerPicker } from '@/components/navigation/ServerSwitch';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { validateLength } from '@/lib/community/postForm';
 import { t } from '@/lib/i18n';
@@ -46,12 +45,7 @@ export function NameCheckScreen({ route }: ScreenProps<'NameCheck'>) {
             placeholder={t('community.nameCheck.placeholder')}
             autoFocus={!route.params?.name}
           />
-          <SegmentedControl
-            label={t('common.gameServer')}
-            options={SERVER_OPTIONS}
-            value={server}
-            onChange={setServer}
-          />
+          <ServerPicker value={server} onChange={setServer} />
         </>
       }
     >

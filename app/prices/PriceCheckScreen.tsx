@@ -70,7 +70,7 @@ export function PriceCheckScreen({ navigation }: ScreenProps<'PriceCheck'>) {
   return (
     <Screen
       title={t('prices.check.title')}
-      actions={<ServerSwitch />}
+      actions={<ServerSwitch isInline />}
       footer={item && renderFooter(item.id)}
     >
       <ScrollBody>

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { SERVER_OPTIONS } from '@/components/navigation/ServerSwitch';
+import { ServerPicker } from '@/components/navigation/ServerSwitch';
 import { Card } from '@/components/ui/Card';
 import { ItemTile } from '@/components/ui/ItemTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
@@ -86,10 +85,10 @@ export function KeywordCard({ draft, error, onChange }: KeywordCardProps) {
         <Text variant="label" className="flex-1">
           {t('common.gameServer')}
         </Text>
-        <SegmentedControl
-          label={t('common.gameServer')}
+        <ServerPicker
+          isInline
           fill="muted"
-          options={SERVER_OPTIONS}
+
           value={draft.server}
           onChange={(server) => onChange({ server })}
         />

@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
 import { AttachmentPicker } from '@/components/community/AttachmentPicker';
-import { SERVER_OPTIONS } from '@/components/navigation/ServerSwitch';
+import { ServerPicker } from '@/components/navigation/ServerSwitch';
 import { Card } from '@/components/ui/Card';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { PostEditor } from '@/hooks/usePostEditor';
@@ -34,10 +33,9 @@ export function PostFields({ editor }: { editor: PostEditor }) {
             />
             <View className="gap-1.5">
               <Text variant="label">{t('common.gameServer')}</Text>
-              <SegmentedControl
-                label={t('common.gameServer')}
+              <ServerPicker
                 fill="muted"
-                options={SERVER_OPTIONS}
+
                 value={form.server}
                 onChange={(server) => changeFields({ server })}
               />

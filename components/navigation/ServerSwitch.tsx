@@ -1,15 +1,19 @@
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { GAME_SERVERS } from '@/lib/gameServer';
+import { SegmentedControl, type SegmentedControlProps } from '@/components/ui/SegmentedControl';
+import { GAME_SERVERS, type GameServer } from '@/lib/gameServer';
 import { t } from '@/lib/i18n';
 import { updatePreferences, useSelectedServer } from '@/stores/preferences';
 
-export const SERVER_OPTIONS = GAME_SERVERS.map((server) => ({ value: server, label: server }));
+const SERVER_OPTIONS = GAME_SERVERS.map((server) => ({ value: server, label: server }));
 
-export function ServerSwitch() {
+export function ServerPicker(props: Omit<SegmentedControlProps<GameServer>, 'label' | 'options'>) {
+  return <SegmentedControl label={t('common.gameServer')} options={SERVER_OPTIONS} {...props} />;
+}
+
+/** Selects the server of every market query. */
+export function ServerSwitch({ isInline }: { isInline?: boolean }) {
   return (
-    <SegmentedControl
-      label={t('common.gameServer')}
-      options={SERVER_OPTIONS}
+    <ServerPicker
+      isInline={isInline}
       value={useSelectedServer()}
       onChange={(server) => updatePreferences({ server })}
     />

@@ -30,7 +30,7 @@ export function TabScreen({ title, header, children }: TabScreenProps) {
           >
             {title}
           </Text>
-          <ServerSwitch />
+          <ServerSwitch isInline />
           <InboxBell />
         </View>
         {header}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { ServerPicker } from '@/components/navigation/ServerSwitch';
 import { StartTimeCard } from '@/components/recruitment/StartTimeCard';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -7,7 +8,6 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { GAME_SERVERS } from '@/lib/gameServer';
 import { t } from '@/lib/i18n';
 import { getKindOptions, getPurposeOptions } from '@/lib/recruitment/recruit';
 import {
@@ -15,8 +15,6 @@ import {
   type RecruitForm,
   type RecruitFormErrors,
 } from '@/lib/recruitment/recruitForm';
-
-const SERVER_OPTIONS = GAME_SERVERS.map((server) => ({ value: server, label: server }));
 
 interface RecruitFieldsProps {
   form: RecruitForm;
@@ -37,7 +35,7 @@ export function RecruitFields({ form, errors, onChange }: RecruitFieldsProps) {
   return (
     <>
       <View className="flex-row gap-2">
-        <View className="grow">
+        <View className="flex-1">
           <SegmentedControl
             label={t('recruitment.form.kind')}
             options={getKindOptions()}
@@ -45,13 +43,8 @@ export function RecruitFields({ form, errors, onChange }: RecruitFieldsProps) {
             onChange={(kind) => onChange({ kind })}
           />
         </View>
-        <View className="grow">
-          <SegmentedControl
-            label={t('common.gameServer')}
-            options={SERVER_OPTIONS}
-            value={form.server}
-            onChange={(server) => onChange({ server })}
-          />
+        <View className="flex-1">
+          <ServerPicker value={form.server} onChange={(server) => onChange({ server })} />
         </View>
       </View>
       <Card>

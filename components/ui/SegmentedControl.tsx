@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { playTapHaptic } from '@/lib/haptics';
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   /** What a screen reader calls the group. */
   label: string;
   options: readonly { value: Value; label: string }[];
@@ -12,12 +12,17 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** "muted" when the control lies on a card or sheet. */
   fill?: 'surface' | 'muted';
+  /**
+   * Sizes the control to its labels. Set it in a row: on phones, Yoga stretches a row with
+   * growing children over all of the available width, which pushes its siblings off the screen.
+   */
+  isInline?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number>(
   props: SegmentedControlProps<Value>,
 ) {
-  const { label, options, value, onChange, fill = 'surface' } = props;
+  const { label, options, value, onChange, fill = 'surface', isInline } = props;
   return (
     <View
       role="tablist"
@@ -35,10 +40,10 @@ export function SegmentedControl<Value extends string | number>(
               playTapHaptic();
               onChange(option.value);
             }}
-            className="min-h-touch min-w-touch shrink grow py-1"
+            className={`min-h-touch min-w-touch shrink py-1 ${isInline ? '' : 'grow'}`}
           >
             <View
-              className={`grow items-center justify-center rounded-full px-3 ${isSelected ? 'bg-text' : 'bg-transparent'}`}
+              className={`min-h-9 items-center justify-center rounded-full px-3 ${isSelected ? 'bg-text' : 'bg-transparent'}`}
             >
               <Text
                 variant="subheading"
