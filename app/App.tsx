@@ -35,7 +35,8 @@ function AppContent() {
 
   return (
     <ErrorBoundary onReset={prepareRestart}>
-      <View className="flex-1" aria-hidden={isConfirming}>
+      {/* A flattened view would reparent the native stack each time `aria-hidden` changes. */}
+      <View collapsable={false} className="flex-1" aria-hidden={isConfirming}>
         <RootNavigator ignoresLaunchLink={hasCrashed}>
           <AppEffects />
         </RootNavigator>

@@ -101,7 +101,8 @@ export function RootNavigator({ ignoresLaunchLink, children }: RootNavigatorProp
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // From iOS 26 any rightward drag goes back, also one on the chart or the outfit preview.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         // `t` is not reactive, so a change of language mounts each screen's content again.
         screenLayout={({ children: screen }) => <Fragment key={locale}>{screen}</Fragment>}
       >

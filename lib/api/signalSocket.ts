@@ -46,6 +46,9 @@ export function openSignalSocket(options: SignalSocketOptions): () => void {
   return () => {
     clearTimeout(reconnectTimer);
     socket.onclose = null;
+    socket.onmessage = null;
+    // Android ignores `close` until the connection is open.
+    socket.onopen = () => socket.close();
     socket.close();
   };
 }
