@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/useServices';
+import { hasErrorCode } from '@/lib/api/errors';
 import type { Photo } from '@/lib/community/photos';
 import { uploadPhoto } from '@/lib/community/photoUpload';
 import type { PostImage } from '@/lib/community/types';
 import { createUuid } from '@/lib/uuid';
-import { getSessionToken } from '@/stores/session';
+import { endSession, getSessionToken } from '@/stores/session';
 
 /** A photo that the server does not have yet. */
 export interface PhotoUpload {
@@ -25,7 +26,7 @@ export interface PhotoUploads {
 
 /** Uploads photos one at a time, which keeps their order. Unmounting cancels the rest. */
 export function usePhotoUploads(onUploaded: (image: PostImage) => void): PhotoUploads {
-  const { apiUrl, fileUploader } = useServices();
+  const { apiUrl, fileUploader, tokenStore } = useServices();
   const [uploads, setUploads] = useState<PhotoUpload[]>([]);
   const onUploadedRef = useRef(onUploaded);
   useEffect(() => {
@@ -49,11 +50,14 @@ export function usePhotoUploads(onUploaded: (image: PostImage) => void): PhotoUp
         setUploads(omitUpload(activeId));
       },
       (error) => {
-        if (!controller.signal.aborted) setUploads(updateUpload(activeId, { error }));
+        if (controller.signal.aborted) return;
+        setUploads(updateUpload(activeId, { error }));
+        // The upload bypasses the API client, which handles every other 401.
+        if (hasErrorCode(error, 'unauthorized')) void endSession(tokenStore, 'expired');
       },
     );
     return () => controller.abort();
-  }, [activeId, activePhoto, apiUrl, fileUploader]);
+  }, [activeId, activePhoto, apiUrl, fileUploader, tokenStore]);
 
   function addPhotos(photos: Photo[]): void {
     const added = photos.map((photo) => ({ id: createUuid(), photo, progress: 0 }));

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
+import { MemberGate } from '@/components/community/MemberGate';
 import { PostFields } from '@/components/community/PostFields';
 import { PostSubmitBar } from '@/components/community/PostSubmitBar';
 import { Screen } from '@/components/navigation/Screen';
@@ -14,28 +15,53 @@ import { createFormFromPost, type PostForm } from '@/lib/community/postForm';
 import type { Post } from '@/lib/community/types';
 import { t } from '@/lib/i18n';
 import { useSelectedServer } from '@/stores/preferences';
+import { useUserId } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 
+type PostChanges = Partial<PostForm>;
+
 export function EditPostScreen({ route }: ScreenProps<'EditPost'>) {
+  const userId = useUserId() ?? '';
   const postQuery = usePost(route.params.postId);
-  if (postQuery.data) return <EditPostForm post={postQuery.data} />;
+  // Kept outside the gate, so that the changes survive an expired session.
+  const [changesByUserId, setChangesByUserId] = useState<Record<string, PostChanges>>({});
+
+  function updateChanges(getChanges: (changes: PostChanges) => PostChanges): void {
+    setChangesByUserId((current) => ({ ...current, [userId]: getChanges(current[userId] ?? {}) }));
+  }
+
   return (
-    <Screen title={t('community.compose.editTitle')}>
-      <ScrollBody>
-        <QueryContent query={postQuery}>{() => null}</QueryContent>
-      </ScrollBody>
-    </Screen>
+    <MemberGate>
+      {postQuery.data ? (
+        <EditPostForm
+          post={postQuery.data}
+          changes={changesByUserId[userId]}
+          updateChanges={updateChanges}
+        />
+      ) : (
+        <Screen title={t('community.compose.editTitle')}>
+          <ScrollBody>
+            <QueryContent query={postQuery}>{() => null}</QueryContent>
+          </ScrollBody>
+        </Screen>
+      )}
+    </MemberGate>
   );
 }
 
-function EditPostForm({ post }: { post: Post }) {
+interface EditPostFormProps {
+  post: Post;
+  /** Only the edited fields, so that the others follow a refetch of a cached post. */
+  changes: PostChanges | undefined;
+  updateChanges: (getChanges: (changes: PostChanges) => PostChanges) => void;
+}
+
+function EditPostForm({ post, changes, updateChanges }: EditPostFormProps) {
   const navigation = useNavigation();
-  // Only changes are kept here, so that the other fields follow a refetch of a cached post.
-  const [changes, setChanges] = useState<Partial<PostForm>>({});
   const savedForm = createFormFromPost(post, useSelectedServer());
   const form = { ...savedForm, ...changes };
   const editor = usePostEditor(form, (getChanges) =>
-    setChanges((current) => ({ ...current, ...getChanges({ ...savedForm, ...current }) })),
+    updateChanges((current) => ({ ...current, ...getChanges({ ...savedForm, ...current }) })),
   );
   const updatePost = useUpdatePost(post.id);
   const allowLeaving = useDiscardGuard(

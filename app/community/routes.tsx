@@ -15,12 +15,14 @@ export type CommunityParamList = {
 };
 
 export const communityScreens = (
-  <Stack.Group screenLayout={renderMemberLayout}>
-    <Stack.Screen name="PostDetail" component={PostDetailScreen} />
-    <Stack.Screen name="Compose" component={ComposeScreen} />
+  <>
+    <Stack.Group screenLayout={renderMemberLayout}>
+      <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+      <Stack.Screen name="Compose" component={ComposeScreen} />
+      <Stack.Screen name="NameCheck" component={NameCheckScreen} />
+    </Stack.Group>
     <Stack.Screen name="EditPost" component={EditPostScreen} />
-    <Stack.Screen name="NameCheck" component={NameCheckScreen} />
-  </Stack.Group>
+  </>
 );
 
 export const COMMUNITY_PATHS: ScreenPaths = {

@@ -5,7 +5,7 @@ import { Screen } from '@/components/navigation/Screen';
 import { getLocale, t } from '@/lib/i18n';
 import { useUserId } from '@/stores/session';
 
-function MemberGate({ children }: { children: ReactElement }) {
+export function MemberGate({ children }: { children: ReactElement }) {
   if (useUserId()) return children;
   return (
     <Screen title={t('common.tabs.community')}>

@@ -2,10 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { ComposeScreen } from '@/app/community/ComposeScreen';
+import { EditPostScreen } from '@/app/community/EditPostScreen';
 import type { FileUpload } from '@/lib/services/fileUploader';
 import { useDraftStore } from '@/stores/communityDrafts';
 import { useConnectionStore } from '@/stores/connection';
-import { sessionEndEmitter, useSessionStore } from '@/stores/session';
+import { endSession, sessionEndEmitter, startSession, useSessionStore } from '@/stores/session';
 import { buildAccount } from '@/tests/support/accounts';
 import { buildPost } from '@/tests/support/community';
 import { createErrorReply, installFakeApi, type FakeApi } from '@/tests/support/fakeApi';
@@ -170,4 +171,30 @@ it('takes out a photo that has expired on the server', async () => {
 
   expect(await screen.findByText(/Some photos had expired/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Remove photo 1' })).toBeNull();
+});
+
+it('ends the session when an upload is refused with 401', async () => {
+  uploadFile.mockResolvedValue({ status: 401, body: '' });
+  await openCompose();
+
+  await addPhotos();
+
+  await waitFor(() => expect(useSessionStore.getState().session).toBeNull());
+});
+
+it.each([
+  [TEST_USER_ID, 'Edited'],
+  ['other', 'Saved'],
+])('after an expired session, shows account %s the title "%s"', async (userId, expectedTitle) => {
+  api.routes['GET /posts/post-1'] = buildPost({ title: 'Saved' });
+  const { services } = renderScreen(EditPostScreen, {
+    isSignedIn: true,
+    params: { postId: 'post-1' },
+  });
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Edited');
+
+  await act(() => endSession(services.tokenStore, 'expired'));
+  await act(() => startSession(services.tokenStore, { token: 'new-token', userId }));
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue(expectedTitle);
 });
