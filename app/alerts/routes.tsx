@@ -1,7 +1,8 @@
 import { AlertEditorScreen } from '@/app/alerts/AlertEditorScreen';
 import { AlertEventScreen } from '@/app/alerts/AlertEventScreen';
 import { Stack, type ScreenPaths } from '@/app/navigation/stack';
-import type { AlertConditions } from '@/lib/alerts/types';
+import { ALERT_TYPES, type AlertConditions } from '@/lib/alerts/types';
+import { parseGameServer } from '@/lib/gameServer';
 
 export type AlertsParamList = {
   /** Edits the rule `ruleId`, or starts a new one from the given conditions. */
@@ -23,7 +24,14 @@ export const alertsScreens = (
 export const ALERTS_PATHS: ScreenPaths = {
   AlertEditor: {
     path: 'alerts/editor',
-    parse: { itemId: Number, maxPrice: Number, minRefine: Number, minDiscountPercent: Number },
+    parse: {
+      type: (text) => ALERT_TYPES.find((type) => type === text),
+      server: parseGameServer,
+      itemId: Number,
+      maxPrice: Number,
+      minRefine: Number,
+      minDiscountPercent: Number,
+    },
   },
   AlertEvent: 'alerts/events/:eventId',
 };

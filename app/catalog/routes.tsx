@@ -1,7 +1,7 @@
 import { ItemScreen } from '@/app/catalog/ItemScreen';
 import { MonsterScreen } from '@/app/catalog/MonsterScreen';
 import { Stack, type ScreenPaths } from '@/app/navigation/stack';
-import type { GameServer } from '@/lib/gameServer';
+import { parseGameServer, type GameServer } from '@/lib/gameServer';
 
 export type CatalogParamList = {
   Item: { itemId: number; name?: string; server?: GameServer };
@@ -16,6 +16,6 @@ export const catalogScreens = (
 );
 
 export const CATALOG_PATHS: ScreenPaths = {
-  Item: { path: 'items/:itemId', parse: { itemId: Number } },
+  Item: { path: 'items/:itemId', parse: { itemId: Number, server: parseGameServer } },
   Monster: { path: 'monsters/:monsterId', parse: { monsterId: Number } },
 };

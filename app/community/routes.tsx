@@ -5,7 +5,7 @@ import { PostDetailScreen } from '@/app/community/PostDetailScreen';
 import { Stack, type ScreenPaths } from '@/app/navigation/stack';
 import { renderMemberLayout } from '@/components/community/MemberGate';
 import type { Board } from '@/lib/community/types';
-import type { GameServer } from '@/lib/gameServer';
+import { parseGameServer, type GameServer } from '@/lib/gameServer';
 
 export type CommunityParamList = {
   PostDetail: { postId: string };
@@ -27,6 +27,6 @@ export const communityScreens = (
 
 export const COMMUNITY_PATHS: ScreenPaths = {
   PostDetail: 'posts/:postId',
-  Compose: 'compose/:board(free|tips|scam)',
-  NameCheck: 'name-check',
+  Compose: { path: 'compose/:board(free|tips|scam)', parse: { server: parseGameServer } },
+  NameCheck: { path: 'name-check', parse: { server: parseGameServer } },
 };

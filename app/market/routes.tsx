@@ -19,10 +19,13 @@ export const marketScreens = (
 );
 
 export const MARKET_PATHS: ScreenPaths = {
-  Listing: 'market/:server/listings/:listingId',
-  ItemListings: { path: 'market/:server/items/:itemId', parse: { itemId: Number, refine: Number } },
+  Listing: 'market/:server(RO|RoZ)/listings/:listingId',
+  ItemListings: {
+    path: 'market/:server(RO|RoZ)/items/:itemId',
+    parse: { itemId: Number, refine: Number },
+  },
   PriceHistory: {
-    path: 'market/:server/items/:itemId/history',
+    path: 'market/:server(RO|RoZ)/items/:itemId/history',
     parse: { itemId: Number, refine: Number, hasCards: (value) => value === 'true' },
   },
 };

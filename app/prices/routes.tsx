@@ -24,6 +24,6 @@ export const pricesScreens = (
 export const PRICES_PATHS: ScreenPaths = {
   Deals: 'deals',
   PriceCheck: 'price-check',
-  Stall: 'market/:server/listings/:listingId/stall',
+  Stall: 'market/:server(RO|RoZ)/listings/:listingId/stall',
   Megaphones: 'megaphones',
 };
