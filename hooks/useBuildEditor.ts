@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
 import { playTapHaptic, playWarningHaptic } from '@/lib/haptics';
+import { getSkillLevel } from '@/lib/planner/build';
 import type { BuildAction } from '@/lib/planner/buildActions';
 import { formatRefusal } from '@/lib/planner/messages';
 import {
@@ -24,6 +25,10 @@ export function useBuildEditor(initialDraft: BuildDraft): BuildEditorState {
         AccessibilityInfo.announceForAccessibility(formatRefusal(refusal));
       } else {
         playTapHaptic();
+        if ('skill' in action) {
+          const level = getSkillLevel(store.getState().build, action.skill.id);
+          AccessibilityInfo.announceForAccessibility(`${action.skill.name} ${level}`);
+        }
       }
       return refusal;
     },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { t } from '@/lib/i18n';
 
 interface CatalogContentProps<Data> {
@@ -13,6 +14,7 @@ interface CatalogContentProps<Data> {
 
 /** Draws a bundled query's data, or its loading or error state. Being offline changes nothing. */
 export function CatalogContent<Data>({ query, children }: CatalogContentProps<Data>) {
+  useAnnouncement(query.isError ? t('catalog.loadError.title') : undefined);
   if (query.data !== undefined) return children(query.data);
   if (!query.isError) {
     return (

@@ -55,10 +55,11 @@ export function ResultList<Row extends { id: number }>(props: ResultListProps<Ro
       ListHeaderComponent={
         <View className="gap-1 pb-1">
           {filterControls}
-          <View className="min-h-9 flex-row items-center justify-between gap-2 pl-0.5">
-            <Text aria-live="polite" variant="subheading">
-              {countLabel}
-            </Text>
+          <View
+            aria-live="polite"
+            className="min-h-9 flex-row items-center justify-between gap-2 pl-0.5"
+          >
+            <Text variant="subheading">{countLabel}</Text>
             <Badge tone="selected" icon="time-outline" label={t('catalog.classic.badge')} />
           </View>
         </View>

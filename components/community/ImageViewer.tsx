@@ -92,9 +92,9 @@ function ImagePager({ images, initialIndex, onClose }: ImageViewerProps) {
           className="absolute items-center gap-2 self-center rounded-panel bg-surface px-3 pb-3 pt-2"
           style={{ bottom: insets.bottom + 16 }}
         >
-          <Text variant="label" aria-live="polite">
-            {getLabel(currentIndex)}
-          </Text>
+          <View aria-live="polite">
+            <Text variant="label">{getLabel(currentIndex)}</Text>
+          </View>
           <View role="tablist" className="flex-row gap-2">
             {images.map((image, index) => (
               <Touchable

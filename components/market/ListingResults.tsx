@@ -93,8 +93,13 @@ export function ListingResults({
         {...listHandlers}
       />
       {isShowingPrevious && query.isFetching && (
-        <View className="absolute bottom-3 self-center rounded-full bg-tabBar p-2.5">
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('common.loading')}
+          className="absolute bottom-3 self-center rounded-full bg-tabBar p-2.5"
+        >
+          <ActivityIndicator aria-hidden color={colors.accent} />
         </View>
       )}
       {showNewResults && (

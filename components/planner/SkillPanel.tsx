@@ -101,7 +101,7 @@ export function SkillPanel(props: SkillPanelProps) {
               label={t('common.decrease', { label: skill.name })}
               onPress={() => onAction({ type: 'removeLevel', skill })}
             />
-            <Text variant="title" aria-live="polite" className="min-w-8 text-center">
+            <Text variant="title" className="min-w-8 text-center">
               {getSkillLevel(build, skill.id)}
             </Text>
             <IconButton

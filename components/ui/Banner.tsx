@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const FILLS = { warning: 'bg-warningSurface', error: 'bg-negativeSurface', info: 'bg-selected' };
 
@@ -16,9 +16,7 @@ interface BannerProps {
 
 /** An inline notice. Screen readers announce one whose `tone` is "error". */
 export function Banner({ message, tone = 'warning', icon, action }: BannerProps) {
-  useEffect(() => {
-    if (tone === 'error') AccessibilityInfo.announceForAccessibility(message);
-  }, [message, tone]);
+  useAnnouncement(tone === 'error' ? message : undefined);
 
   return (
     <View

@@ -4,6 +4,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import { t } from '@/lib/i18n';
 
@@ -43,12 +44,14 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry, title }: ErrorStateProps) {
   const isOffline = hasErrorCode(error, 'network');
+  const message = getErrorMessage(error);
+  useAnnouncement(message);
   return (
     <View role="alert" className="grow">
       <EmptyState
         icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
         title={title ?? t(isOffline ? 'errors.offlineTitle' : 'errors.title')}
-        message={getErrorMessage(error)}
+        message={message}
         action={{ label: t('common.retry'), onPress: onRetry }}
       />
     </View>

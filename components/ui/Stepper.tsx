@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -17,6 +17,13 @@ interface StepperProps {
 /** A labelled row with minus and plus buttons, for a card or sheet. */
 export function Stepper(props: StepperProps) {
   const { label, value, min, max, step = 1, onChange, formatValue = String } = props;
+
+  function changeValue(nextValue: number): void {
+    // The focus stays on the button, so a screen reader would not say the new value.
+    AccessibilityInfo.announceForAccessibility(`${label}: ${formatValue(nextValue)}`);
+    onChange(nextValue);
+  }
+
   return (
     <View className="flex-row items-center gap-1">
       <Text variant="label" className="flex-1">
@@ -27,9 +34,9 @@ export function Stepper(props: StepperProps) {
         fill="muted"
         label={t('common.decrease', { label })}
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => changeValue(Math.max(min, value - step))}
       />
-      <Text variant="heading" aria-live="polite" className="min-w-14 text-center">
+      <Text variant="heading" className="min-w-14 text-center">
         {formatValue(value)}
       </Text>
       <IconButton
@@ -37,7 +44,7 @@ export function Stepper(props: StepperProps) {
         fill="muted"
         label={t('common.increase', { label })}
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => changeValue(Math.min(max, value + step))}
       />
     </View>
   );

@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Input, type InputProps } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export interface TextFieldProps extends InputProps {
   label: string;
@@ -14,9 +15,7 @@ export function TextField(props: TextFieldProps) {
   const { label, hint, error, className, onFocus, onBlur, ...inputProps } = props;
   const [isFocused, setIsFocused] = useState(false);
 
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
-  }, [label, error]);
+  useAnnouncement(error && `${label}: ${error}`);
 
   const border = error ? 'border-negative' : isFocused ? 'border-text' : 'border-border';
   const height = inputProps.multiline ? 'min-h-32 py-3' : 'min-h-12 py-2';
@@ -25,6 +24,7 @@ export function TextField(props: TextFieldProps) {
       <Text variant="label">{label}</Text>
       <Input
         aria-label={label}
+        accessibilityHint={error || hint}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         className={`rounded-control border-[1.5px] bg-surface px-3.5 ${height} ${border}`}
         onFocus={(event) => {
