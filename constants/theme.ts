@@ -75,7 +75,7 @@ export const TILE_COLORS = {
 
 export type TileTone = keyof typeof TILE_COLORS;
 
-/** From cheap to dear. */
+/** From the lowest price to the highest. */
 export const PRICE_SCALE_COLORS = ['#26FF91', '#FFE08A', '#FF9A8B'] as const;
 
 export const FONT_FAMILIES = {

@@ -9,9 +9,9 @@ import { useMarketQuery } from '@/hooks/useMarketQuery';
 import { useApi } from '@/hooks/useServices';
 import { unwrapResponse } from '@/lib/api/client';
 import { CURSOR_PAGING, type Page } from '@/lib/api/paging';
+import type { ItemCategory } from '@/lib/catalog/types';
 import type { GameServer } from '@/lib/gameServer';
 import type { Listing } from '@/lib/market/listingText';
-import type { ItemCategory } from '@/lib/market/searchFilters';
 
 const TOP_DEAL_COUNT = 8;
 

@@ -11,8 +11,9 @@ import { useMarketChange } from '@/hooks/useMarketChange';
 import { useApi } from '@/hooks/useServices';
 import { unwrapResponse, type Schemas } from '@/lib/api/client';
 import { CURSOR_PAGING } from '@/lib/api/paging';
+import type { ItemCategory } from '@/lib/catalog/types';
 import type { GameServer } from '@/lib/gameServer';
-import type { ItemCategory, ListingSort, SearchFilters } from '@/lib/market/searchFilters';
+import type { ListingSort, SearchFilters } from '@/lib/market/searchFilters';
 
 const CRAWL_POLL_INTERVAL_MS = 3000;
 

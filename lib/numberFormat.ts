@@ -32,3 +32,7 @@ export function formatCompactNumber(value: number): string {
 export function formatOptionalNumber(value: number | null | undefined): string {
   return value === null || value === undefined ? '—' : formatNumber(value);
 }
+
+export function formatSignedNumber(value: number): string {
+  return value < 0 ? String(value) : `+${value}`;
+}

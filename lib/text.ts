@@ -7,3 +7,7 @@ export function normalizeText(text: string): string {
 export function countCharacters(text: string): number {
   return [...text.normalize('NFC').trim()].length;
 }
+
+export function joinFacts(facts: (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}

@@ -7,7 +7,7 @@ import { hasErrorCode } from '@/lib/api/errors';
 import { createEmitter } from '@/lib/emitter';
 import type { TokenStore } from '@/lib/services/tokenStore';
 
-export const USER_ID_KEY = 'stallwatch.userId';
+const USER_ID_KEY = 'stallwatch.userId';
 
 export interface Session {
   token: string;

@@ -9,13 +9,11 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
 import { useAccountScope } from '@/hooks/useAccountScope';
 import { useBlockedUsers, useUnblockUser } from '@/hooks/useBlockedUsers';
-import type { Schemas } from '@/lib/api/client';
 import { getItemId } from '@/lib/api/paging';
+import type { Author } from '@/lib/community/types';
 import { t } from '@/lib/i18n';
 import { useIsOffline } from '@/stores/connection';
 import { showOutcomeToast } from '@/stores/toast';
-
-type Author = Schemas['Author'];
 
 function BlockedUserRow({ user }: { user: Author }) {
   const isOffline = useIsOffline();

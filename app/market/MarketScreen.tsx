@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { CategoryTiles } from '@/components/catalog/CategoryTiles';
 import { FilterBar, RemovableChip } from '@/components/market/FilterBar';
@@ -16,12 +16,13 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useOpenAlertEditor } from '@/hooks/useOpenAlertEditor';
 import type { Schemas } from '@/lib/api/client';
+import { interceptBackButton } from '@/lib/backButton';
+import type { ItemCategory } from '@/lib/catalog/types';
 import { t } from '@/lib/i18n';
 import { formatItemName } from '@/lib/market/listingText';
 import {
   getSearchTextError,
   listActiveFilters,
-  type ItemCategory,
   type ListingSort,
   type SearchFilters,
 } from '@/lib/market/searchFilters';
@@ -81,12 +82,7 @@ export function MarketScreen() {
   // Android's back button leaves a search before it leaves the app.
   useFocusEffect(
     useCallback(() => {
-      if (!isSearching || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSearch(NO_SEARCH);
-        return true;
-      });
-      return () => subscription.remove();
+      if (isSearching) return interceptBackButton(() => setSearch(NO_SEARCH));
     }, [isSearching]),
   );
 

@@ -8,9 +8,9 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
 import { useDeals } from '@/hooks/useDeals';
 import { useOpenAlertEditor } from '@/hooks/useOpenAlertEditor';
+import type { ItemCategory } from '@/lib/catalog/types';
 import { t } from '@/lib/i18n';
 import { getListingKey } from '@/lib/market/listingText';
-import type { ItemCategory } from '@/lib/market/searchFilters';
 import { useSelectedServer } from '@/stores/preferences';
 
 const SUGGESTED_DISCOUNT_PERCENT = 20;

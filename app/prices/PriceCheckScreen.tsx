@@ -15,8 +15,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Stepper } from '@/components/ui/Stepper';
 import type { ItemSummary } from '@/lib/catalog/types';
 import { t } from '@/lib/i18n';
-import { formatItemName, formatSignedNumber } from '@/lib/market/listingText';
+import { formatItemName } from '@/lib/market/listingText';
 import { MAX_REFINE } from '@/lib/market/searchFilters';
+import { formatSignedNumber } from '@/lib/numberFormat';
 import { useSelectedServer } from '@/stores/preferences';
 
 const isCard = ({ type, subtype }: ItemSummary) => type === 'Card' && subtype !== 'Enchant';

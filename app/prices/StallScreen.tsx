@@ -7,7 +7,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { useListing, useStallListings } from '@/hooks/useListings';
 import { t } from '@/lib/i18n';
-import { formatLocation, getListingKey, joinFacts } from '@/lib/market/listingText';
+import { formatLocation, getListingKey } from '@/lib/market/listingText';
+import { joinFacts } from '@/lib/text';
 
 export function StallScreen({ route, navigation }: ScreenProps<'Stall'>) {
   const { server, listingId } = route.params;

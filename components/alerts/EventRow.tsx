@@ -9,13 +9,14 @@ import { useTheme } from '@/hooks/useTheme';
 import { formatEventSource } from '@/lib/alerts/labels';
 import type { AlertEvent } from '@/lib/alerts/types';
 import { t } from '@/lib/i18n';
+import { joinFacts } from '@/lib/text';
 import { formatTimeAgo } from '@/lib/time';
 
 export const EventRow = memo(function EventRow({ event, now }: { event: AlertEvent; now: number }) {
   const { colors } = useTheme();
   const { openEvent } = useEventNavigation();
   const [isOpening, startOpening] = useTransition();
-  const footnote = `${formatEventSource(event)} · ${formatTimeAgo(event.createdAt, now)}`;
+  const footnote = joinFacts([formatEventSource(event), formatTimeAgo(event.createdAt, now)]);
   const labelParts = [!event.read && t('alerts.inbox.unread'), event.title, event.body, footnote];
 
   return (

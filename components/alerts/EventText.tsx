@@ -12,6 +12,7 @@ import { useEventNavigation, useTargetExistsOptions } from '@/hooks/useEventNavi
 import { formatEventSource } from '@/lib/alerts/labels';
 import type { AlertEvent } from '@/lib/alerts/types';
 import { t } from '@/lib/i18n';
+import { joinFacts } from '@/lib/text';
 import { formatDateTime } from '@/lib/time';
 
 function TargetStatus({ event }: { event: AlertEvent }) {
@@ -41,7 +42,7 @@ export function EventText({ event }: { event: AlertEvent }) {
               {event.title}
             </Text>
             <Text variant="caption" color="textMuted">
-              {`${formatEventSource(event)} · ${formatDateTime(event.createdAt)}`}
+              {joinFacts([formatEventSource(event), formatDateTime(event.createdAt)])}
             </Text>
           </View>
         </View>

@@ -18,8 +18,8 @@ import type { MonsterDrop } from '@/lib/catalog/drops';
 import { formatElement } from '@/lib/catalog/labels';
 import type { Monster } from '@/lib/catalog/types';
 import { t } from '@/lib/i18n';
-import { joinFacts } from '@/lib/market/listingText';
 import { formatNumber } from '@/lib/numberFormat';
+import { joinFacts } from '@/lib/text';
 
 export function MonsterDetails({ monster }: { monster: Monster & { drops: MonsterDrop[] } }) {
   const navigation = useNavigation();

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { formatMonsterTraits } from '@/lib/catalog/labels';
 import type { Monster } from '@/lib/catalog/types';
 import { t } from '@/lib/i18n';
-import { joinFacts } from '@/lib/market/listingText';
+import { joinFacts } from '@/lib/text';
 
 interface MonsterRowProps {
   monster: Monster;

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { FilterSheet } from '@/components/market/FilterSheet';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { OptionSheet } from '@/components/ui/OptionSheet';
+import { OptionChip } from '@/components/ui/OptionChip';
 import { t } from '@/lib/i18n';
 import {
   listActiveFilters,
@@ -40,8 +40,7 @@ export function FilterBar({
   onSortChange,
   children,
 }: FilterBarProps) {
-  const [openSheet, setOpenSheet] = useState<'filters' | 'sort'>();
-  const closeSheet = () => setOpenSheet(undefined);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeFilters = listActiveFilters(filters);
   const count = activeFilters.length;
 
@@ -54,13 +53,14 @@ export function FilterBar({
             count > 0 ? t('market.filters.titleWithCount', { count }) : t('market.filters.title')
           }
           isSelected={count > 0}
-          onPress={() => setOpenSheet('filters')}
+          onPress={() => setIsSheetOpen(true)}
         />
-        <Chip
+        <OptionChip
           icon="swap-vertical"
-          label={t(`market.sort.${sort}`)}
-          accessibilityLabel={`${t('market.sort.title')}: ${t(`market.sort.${sort}`)}`}
-          onPress={() => setOpenSheet('sort')}
+          title={t('market.sort.title')}
+          options={SORTS.map((value) => ({ value, label: t(`market.sort.${value}`) }))}
+          value={sort}
+          onChange={onSortChange}
         />
         {children}
         {activeFilters.map(({ label, remainingFilters }) => (
@@ -71,16 +71,11 @@ export function FilterBar({
           />
         ))}
       </ChipRow>
-      {openSheet === 'filters' && (
-        <FilterSheet filters={filters} onApply={onFiltersChange} onClose={closeSheet} />
-      )}
-      {openSheet === 'sort' && (
-        <OptionSheet
-          title={t('market.sort.title')}
-          options={SORTS.map((value) => ({ value, label: t(`market.sort.${value}`) }))}
-          value={sort}
-          onChange={onSortChange}
-          onClose={closeSheet}
+      {isSheetOpen && (
+        <FilterSheet
+          filters={filters}
+          onApply={onFiltersChange}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

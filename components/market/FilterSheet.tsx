@@ -7,9 +7,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Stepper } from '@/components/ui/Stepper';
 import { TextField } from '@/components/ui/TextField';
 import { t } from '@/lib/i18n';
-import { formatSignedNumber } from '@/lib/market/listingText';
 import { getSearchTextError, MAX_REFINE, type SearchFilters } from '@/lib/market/searchFilters';
-import { formatNumber } from '@/lib/numberFormat';
+import { formatNumber, formatSignedNumber } from '@/lib/numberFormat';
 import { parsePrice } from '@/lib/priceParser';
 
 function createDraft(filters: SearchFilters) {

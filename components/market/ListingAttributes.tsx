@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Schemas } from '@/lib/api/client';
 import { t } from '@/lib/i18n';
-import { formatSignedNumber } from '@/lib/market/listingText';
+import { formatSignedNumber } from '@/lib/numberFormat';
 
 type ListingProps = { listing: Schemas['ListingDetail'] };
 

@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import type { Schemas } from '@/lib/api/client';
 import { t } from '@/lib/i18n';
-import { formatLocation, joinFacts } from '@/lib/market/listingText';
+import { formatLocation } from '@/lib/market/listingText';
+import { joinFacts } from '@/lib/text';
 
 /** The listing's stall, its seller and its item, each with the screen that says more. */
 export function ListingLinks({ listing }: { listing: Schemas['ListingDetail'] }) {

@@ -11,7 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { t } from '@/lib/i18n';
-import { describeListing, formatMapName, joinFacts, type Listing } from '@/lib/market/listingText';
+import { describeListing, formatMapName, type Listing } from '@/lib/market/listingText';
+import { joinFacts } from '@/lib/text';
 import { formatAge } from '@/lib/time';
 
 // The row's padding, tile and gaps, and the least that a name with its badges can be read in.

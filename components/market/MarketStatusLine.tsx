@@ -5,7 +5,8 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useMarketStatus } from '@/hooks/useMarketStatus';
 import type { GameServer } from '@/lib/gameServer';
 import { t } from '@/lib/i18n';
-import { formatListingCount, joinFacts } from '@/lib/market/listingText';
+import { formatListingCount } from '@/lib/market/listingText';
+import { joinFacts } from '@/lib/text';
 import { formatTimeAgo } from '@/lib/time';
 
 /** The size and age of a server's market. */

@@ -12,7 +12,7 @@ import { getCellOrigin, type GridMetrics } from '@/lib/planner/edgeRouting';
 import type { SkillState } from '@/lib/planner/prerequisites';
 import type { SkillNode } from '@/lib/planner/treeLayout';
 
-export const MAX_TILE_FONT_SCALE = 1.3;
+const MAX_TILE_FONT_SCALE = 1.3;
 
 const GLYPH_SIZE = 56;
 const LONG_PRESS_MS = 400;

@@ -2,9 +2,10 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { t } from '@/lib/i18n';
-import { formatListingCount, joinFacts } from '@/lib/market/listingText';
+import { formatListingCount } from '@/lib/market/listingText';
 import type { ChartDay } from '@/lib/market/priceChart';
 import { formatNumber } from '@/lib/numberFormat';
+import { joinFacts } from '@/lib/text';
 import { formatDate } from '@/lib/time';
 
 const LEGEND_ENTRIES = [

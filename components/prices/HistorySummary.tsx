@@ -18,7 +18,7 @@ import { formatDate } from '@/lib/time';
 const VERDICTS = {
   cheaper: { icon: 'trending-down', messageKey: 'market.history.lowerThan' },
   typical: { icon: 'swap-horizontal', messageKey: 'market.history.inRange' },
-  dearer: { icon: 'trending-up', messageKey: 'market.history.higherThan' },
+  moreExpensive: { icon: 'trending-up', messageKey: 'market.history.higherThan' },
 } as const;
 
 export function HistoryHeader({ history, server }: { history: PriceHistory; server: GameServer }) {

@@ -9,8 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { usePriceCheck, type PriceCheckQuery } from '@/hooks/usePriceCheck';
 import type { Schemas } from '@/lib/api/client';
 import { t } from '@/lib/i18n';
-import { formatListingCount, joinFacts } from '@/lib/market/listingText';
+import { formatListingCount } from '@/lib/market/listingText';
 import { formatNumber, formatPrice } from '@/lib/numberFormat';
+import { joinFacts } from '@/lib/text';
 
 type Comparison = Schemas['PriceComparison'];
 

@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
-import { OptionSheet } from '@/components/ui/OptionSheet';
+import { OptionChip } from '@/components/ui/OptionChip';
 import type { PriceVariant } from '@/hooks/usePriceHistory';
 import { t } from '@/lib/i18n';
 
@@ -22,7 +20,6 @@ interface VariantPickerProps {
 }
 
 export function VariantPicker({ variants, value, onChange }: VariantPickerProps) {
-  const [isOpen, setIsOpen] = useState(false);
   if (isPlain(value) && variants.every(isPlain)) return null;
 
   const label = formatVariant(value);
@@ -32,23 +29,15 @@ export function VariantPicker({ variants, value, onChange }: VariantPickerProps)
   }));
   return (
     <View className="-my-1 flex-row">
-      <Chip
+      <OptionChip
         isSelected
-        icon="chevron-down"
+        title={t('market.history.variant')}
         label={label}
-        accessibilityLabel={`${t('market.history.variant')}: ${label}`}
+        options={options}
+        value={options.find((option) => option.label === label)?.value ?? value}
+        onChange={onChange}
         disabled={options.length === 0}
-        onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <OptionSheet
-          title={t('market.history.variant')}
-          options={options}
-          value={options.find((option) => option.label === label)?.value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
     </View>
   );
 }

@@ -11,9 +11,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { t } from '@/lib/i18n';
-import { joinFacts } from '@/lib/market/listingText';
 import { getRecruitState, type Recruit } from '@/lib/recruitment/recruit';
 import { formatStartTime } from '@/lib/recruitment/startTime';
+import { joinFacts } from '@/lib/text';
 
 const REQUEST_TONES = { pending: 'warning', accepted: 'selected', declined: 'muted' } as const;
 

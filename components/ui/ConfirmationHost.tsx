@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, BackHandler, Platform, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { interceptBackButton } from '@/lib/backButton';
 import { t } from '@/lib/i18n';
 import { answerConfirmation, useConfirmationStore } from '@/stores/confirmation';
 
@@ -13,12 +14,7 @@ export function ConfirmationHost() {
   useEffect(() => {
     if (!pending) return;
     AccessibilityInfo.announceForAccessibility(pending.title);
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      answerConfirmation(false);
-      return true;
-    });
-    return () => subscription.remove();
+    return interceptBackButton(() => answerConfirmation(false));
   }, [pending]);
 
   if (!pending) return null;

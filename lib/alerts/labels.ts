@@ -1,7 +1,7 @@
 import type { AlertEvent, AlertRule } from '@/lib/alerts/types';
 import { t } from '@/lib/i18n';
-import { joinFacts } from '@/lib/market/listingText';
 import { formatPrice } from '@/lib/numberFormat';
+import { joinFacts } from '@/lib/text';
 import { formatTimeAgo } from '@/lib/time';
 
 const NO_BREAK_SPACE = '\u00a0';

@@ -2,8 +2,8 @@ import { catalog } from '@/constants/locales/en/catalog';
 import { getItemKind, type ClassifiableItem } from '@/lib/catalog/itemKinds';
 import type { Monster } from '@/lib/catalog/types';
 import { t } from '@/lib/i18n';
-import { joinFacts } from '@/lib/market/listingText';
 import { formatNumber } from '@/lib/numberFormat';
+import { joinFacts } from '@/lib/text';
 
 export const ELEMENTS = Object.keys(catalog.elements) as Monster['element'][];
 export const RACES = Object.keys(catalog.races) as Monster['race'][];

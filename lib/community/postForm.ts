@@ -7,7 +7,7 @@ import { countCharacters } from '@/lib/text';
 export const MAX_IMAGE_COUNT = 5;
 
 /** The server's limits, in characters. */
-export const TEXT_LIMITS = {
+const TEXT_LIMITS = {
   title: { min: 2, max: 80 },
   body: { min: 0, max: 5000 },
   suspectName: { min: 1, max: 23 },

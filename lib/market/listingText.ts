@@ -2,7 +2,8 @@
 
 import type { Schemas } from '@/lib/api/client';
 import { t } from '@/lib/i18n';
-import { formatNumber, formatPrice } from '@/lib/numberFormat';
+import { formatNumber, formatPrice, formatSignedNumber } from '@/lib/numberFormat';
+import { joinFacts } from '@/lib/text';
 
 export type Listing = Schemas['ListingRow'];
 
@@ -37,10 +38,6 @@ export function formatLocation({ map, x, y }: Pick<Listing, 'map' | 'x' | 'y'>):
   return [map && formatMapName(map), coordinates].filter(Boolean).join(' ');
 }
 
-export function joinFacts(facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
-
 function countNames(names: string[]): string[] {
   return [...new Set(names)].map((name) => {
     const count = names.filter((other) => other === name).length;
@@ -48,12 +45,8 @@ function countNames(names: string[]): string[] {
   });
 }
 
-export function formatOption({ name, value }: Listing['options'][number]): string {
+function formatOption({ name, value }: Listing['options'][number]): string {
   return value === null ? name : `${name} ${formatSignedNumber(value)}`;
-}
-
-export function formatSignedNumber(value: number): string {
-  return value < 0 ? String(value) : `+${value}`;
 }
 
 function listAdditions({ cards, enchants, options }: Listing): string[] {

@@ -6,8 +6,8 @@ const CLEAR_MAJORITY = 0.7;
 const TOLERANCE = 0.02;
 
 export interface PriceVerdict {
-  kind: 'cheaper' | 'typical' | 'dearer';
-  /** The earlier days that today undercuts ("cheaper") or exceeds ("dearer"). */
+  kind: 'cheaper' | 'typical' | 'moreExpensive';
+  /** The earlier days that today undercuts ("cheaper") or exceeds ("moreExpensive"). */
   dayCount: number;
   earlierDayCount: number;
 }
@@ -30,7 +30,7 @@ export function judgeTodayPrice(points: PricePoint[], today: string): PriceVerdi
   }
   if (countDays((median) => median < todayMedian * (1 - TOLERANCE)) >= majority) {
     return {
-      kind: 'dearer',
+      kind: 'moreExpensive',
       dayCount: countDays((median) => median < todayMedian),
       earlierDayCount,
     };

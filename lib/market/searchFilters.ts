@@ -6,7 +6,6 @@ import { countCharacters } from '@/lib/text';
 export const MAX_REFINE = 20;
 const MAX_SEARCH_LENGTH = 100;
 
-export type ItemCategory = Schemas['ItemCategory'];
 export type ListingSort = Schemas['ListingSort'];
 
 export interface SearchFilters {

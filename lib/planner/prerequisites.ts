@@ -8,7 +8,7 @@ export interface SkillRequirement {
 export type SkillState = 'locked' | 'available' | 'learned' | 'maxed';
 
 /** Returns the direct prerequisites. One that the job cannot learn is not a prerequisite. */
-export function listPrerequisites(tree: SkillTree, skill: TreeSkill): SkillRequirement[] {
+function listPrerequisites(tree: SkillTree, skill: TreeSkill): SkillRequirement[] {
   return skill.prerequisites.flatMap(({ skillId, level }) => {
     const prerequisite = findSkill(tree, skillId);
     return prerequisite ? [{ skill: prerequisite, level }] : [];

@@ -126,7 +126,7 @@ export const market = {
     verdicts: {
       cheaper: 'Cheaper than usual',
       typical: 'About the usual price',
-      dearer: 'Pricier than usual',
+      moreExpensive: 'Pricier than usual',
     },
     lowerThan: "Today's median is lower than on %{dayCount} of the %{count} earlier days.",
     higherThan: "Today's median is higher than on %{dayCount} of the %{count} earlier days.",

@@ -120,7 +120,11 @@ export const market = {
     chartSummary:
       '%{count}일 시세 차트. 중간값은 %{first}에서 시작해 마지막에는 %{last}, 최저가는 %{lowest}.',
     seeListings: '매물 보기',
-    verdicts: { cheaper: '평소보다 싸요', typical: '평소와 비슷해요', dearer: '평소보다 비싸요' },
+    verdicts: {
+      cheaper: '평소보다 싸요',
+      typical: '평소와 비슷해요',
+      moreExpensive: '평소보다 비싸요',
+    },
     lowerThan: '오늘 중간값은 지난 %{count}일 중 %{dayCount}일보다 낮아요.',
     higherThan: '오늘 중간값은 지난 %{count}일 중 %{dayCount}일보다 높아요.',
     inRange: '오늘 중간값은 이 기간의 다른 날과 비슷해요.',

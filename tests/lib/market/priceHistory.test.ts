@@ -51,7 +51,7 @@ it.each([
 
 it.each([
   [[120, 130, 125, 90, 100], { kind: 'cheaper', dayCount: 3, earlierDayCount: 4 }],
-  [[80, 85, 90, 100], { kind: 'dearer', dayCount: 3, earlierDayCount: 3 }],
+  [[80, 85, 90, 100], { kind: 'moreExpensive', dayCount: 3, earlierDayCount: 3 }],
   [[101, 101, 101, 100], { kind: 'typical' }],
 ])('judges the last of %j', (medians, verdict) => {
   expect(judgeTodayPrice(buildPoints(medians), TODAY)).toMatchObject(verdict);
