@@ -1,10 +1,8 @@
 import { openSignalSocket } from '@/lib/api/signalSocket';
 
-afterEach(() => jest.restoreAllMocks());
-
 it('does not authenticate a connection that opens after it was closed', () => {
   const socket = { send: jest.fn(), close: jest.fn(), onopen: () => {} };
-  jest.spyOn(globalThis, 'WebSocket').mockReturnValue(socket as unknown as WebSocket);
+  Object.assign(globalThis, { WebSocket: jest.fn(() => socket) });
   const closeSocket = openSignalSocket({
     apiUrl: 'http://127.0.0.1',
     token: 'token',
