@@ -16,10 +16,10 @@ const layerRules = LAYERS.map((layer, index) => {
 });
 
 module.exports = defineConfig([
-  globalIgnores(['server', '.local', '**/.expo', 'lib/api/schema.d.ts']),
+  globalIgnores(['server', '.local', '**/.expo', '**/dist', 'lib/api/schema.d.ts']),
   expoConfig,
   ...layerRules,
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  // Playwright's fixtures take a callback that this rule mistakes for React's `use`.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright's fixtures destructure their first argument, and take a callback named `use`.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
 ]);

@@ -5,7 +5,7 @@ import { captureScreen } from '@/e2e/support/capture';
 import { failApi, goOffline, restoreApi, stallApi } from '@/e2e/support/network';
 import { captureWithText, pressButton } from '@/e2e/support/screenSteps';
 import { getCodeCells, requestCodeThroughScreen } from '@/e2e/support/signIn';
-import { expect, test } from '@/e2e/support/test';
+import { test } from '@/e2e/support/test';
 import { t } from '@/lib/i18n';
 
 function createLongestNickname(): string {

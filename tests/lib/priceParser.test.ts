@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatNumber } from '@/lib/numberFormat';
 import { MAX_PRICE, parsePrice } from '@/lib/priceParser';
