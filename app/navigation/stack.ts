@@ -41,7 +41,6 @@ export const Stack = createNativeStackNavigator<RootStackParamList>();
 
 // Types `useNavigation()` in the layers that cannot import from `app/`.
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RootStackParamList {}
