@@ -14,6 +14,8 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // Without a GPU, the pulse of a skeleton keeps a core busy.
+    contextOptions: { reducedMotion: 'reduce' },
     locale: 'en-US',
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 15_000,

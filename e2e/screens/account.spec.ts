@@ -40,9 +40,10 @@ test('account', async ({ page }) => {
   await stallApi(page, '/me');
   await page.goto('/account');
   await captureWithText(page, t('account.theme.title'), 'account/member-loading');
+  await page.goto('about:blank');
   await restoreApi(page);
   await failApi(page, '/me');
-  await page.reload();
+  await page.goto('/account');
   await captureWithText(page, t('errors.title'), 'account/member-error');
   await restoreApi(page);
   await page.reload();
