@@ -1,39 +1,45 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useStore } from 'zustand';
 
 import { playTapHaptic, playWarningHaptic } from '@/lib/haptics';
 import { getSkillLevel } from '@/lib/planner/build';
-import type { BuildAction } from '@/lib/planner/buildActions';
+import type { BuildAction, BuildRefusal } from '@/lib/planner/buildActions';
 import { formatRefusal } from '@/lib/planner/messages';
 import {
   createBuildEditorStore,
   type BuildDraft,
-  type BuildEditorState,
+  type BuildEditorStore,
 } from '@/stores/buildEditor';
 
-/** The editor's state. Its functions keep their identity, so unchanged tiles skip rendering. */
-export function useBuildEditor(initialDraft: BuildDraft): BuildEditorState {
-  const [store] = useState(() => createBuildEditorStore(initialDraft));
-  const state = useStore(store);
+export interface BuildEditorHandle {
+  /** Each part of the screen subscribes to what it shows, so a tap renders little. */
+  store: BuildEditorStore;
+  /** The store's `applyAction`, with haptics and an announcement of the outcome. */
+  applyAction: (action: BuildAction) => BuildRefusal | null;
+}
 
-  const applyAction = useCallback(
-    (action: BuildAction) => {
-      const refusal = store.getState().applyAction(action);
-      if (refusal) {
-        playWarningHaptic();
-        AccessibilityInfo.announceForAccessibility(formatRefusal(refusal));
-      } else {
-        playTapHaptic();
-        if ('skill' in action) {
-          const level = getSkillLevel(store.getState().build, action.skill.id);
-          AccessibilityInfo.announceForAccessibility(`${action.skill.name} ${level}`);
-        }
-      }
+function createEditor(initialDraft: BuildDraft): BuildEditorHandle {
+  const store = createBuildEditorStore(initialDraft);
+
+  function applyAction(action: BuildAction): BuildRefusal | null {
+    const refusal = store.getState().applyAction(action);
+    if (refusal) {
+      playWarningHaptic();
+      AccessibilityInfo.announceForAccessibility(formatRefusal(refusal));
       return refusal;
-    },
-    [store],
-  );
+    }
+    playTapHaptic();
+    if ('skill' in action) {
+      const level = getSkillLevel(store.getState().build, action.skill.id);
+      AccessibilityInfo.announceForAccessibility(`${action.skill.name} ${level}`);
+    }
+    return null;
+  }
 
-  return { ...state, applyAction };
+  return { store, applyAction };
+}
+
+export function useBuildEditor(initialDraft: BuildDraft): BuildEditorHandle {
+  const [editor] = useState(() => createEditor(initialDraft));
+  return editor;
 }

@@ -26,9 +26,11 @@ export interface BuildEditorState extends BuildDraft {
   markSaved(save: BuildDraft['save']): void;
 }
 
+export type BuildEditorStore = StoreApi<BuildEditorState>;
+
 const NO_SELECTION = { selectedSkill: null, refusal: null };
 
-export function createBuildEditorStore(initialDraft: BuildDraft): StoreApi<BuildEditorState> {
+export function createBuildEditorStore(initialDraft: BuildDraft): BuildEditorStore {
   return createStore<BuildEditorState>((set, get) => ({
     ...initialDraft,
     ...NO_SELECTION,

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Screen } from '@/components/navigation/Screen';
 import { ImportSheet } from '@/components/planner/ImportSheet';
@@ -20,11 +22,24 @@ import type { SkillTree } from '@/lib/catalog/types';
 import { t } from '@/lib/i18n';
 import { createEmptyBuild, type Build } from '@/lib/planner/build';
 import { formatJobName } from '@/lib/planner/messages';
-import { getPointPools } from '@/lib/planner/pointPools';
 import { createShareCode } from '@/lib/planner/shareCode';
 import { getSaveErrorMessage } from '@/lib/saves/saveErrors';
-import { hasUnsavedChanges, type BuildDraft } from '@/stores/buildEditor';
+import { hasUnsavedChanges, type BuildDraft, type BuildEditorState } from '@/stores/buildEditor';
 import { showErrorToast, showToast } from '@/stores/toast';
+
+/** What the header and the bottom bar show. Most taps change none of it. */
+function selectFrame(state: BuildEditorState) {
+  const { tree, save, build, undoStack } = state;
+  return {
+    tree,
+    save,
+    baseLevel: build.baseLevel,
+    jobLevel: build.jobLevel,
+    hasChanges: hasUnsavedChanges(state),
+    canUndo: undoStack.length > 0,
+    canReset: build.skills.length > 0,
+  };
+}
 
 interface BuildEditorProps {
   trees: SkillTree[];
@@ -33,12 +48,15 @@ interface BuildEditorProps {
 
 export function BuildEditor({ trees, initialDraft }: BuildEditorProps) {
   const editor = useBuildEditor(initialDraft);
-  const { tree, build, save } = editor;
+  const { store } = editor;
+  const { tree, save, baseLevel, jobLevel, hasChanges, canUndo, canReset } = useStore(
+    store,
+    useShallow(selectFrame),
+  );
   const { shareSheet } = useServices();
   const { putSave } = useSaveActions('skillBuild');
   const [openSheet, setOpenSheet] = useState<'job' | 'levels' | 'import' | 'name' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const hasChanges = hasUnsavedChanges(editor);
   useDiscardGuard(hasChanges);
 
   const job = formatJobName(tree.name);
@@ -48,12 +66,13 @@ export function BuildEditor({ trees, initialDraft }: BuildEditorProps) {
 
   async function startBuild(nextTree: SkillTree, nextBuild: Build): Promise<void> {
     if (hasChanges && !(await confirmDiscard())) return;
-    editor.openDraft({ tree: nextTree, build: nextBuild, save: null });
+    store.getState().openDraft({ tree: nextTree, build: nextBuild, save: null });
   }
 
   async function saveBuild(name: string): Promise<void> {
+    const { build, markSaved } = store.getState();
     const { id } = await putSave({ ...build, name }, save?.id);
-    editor.markSaved({ id, name, build });
+    markSaved({ id, name, build });
     showToast({ message: t('planner.saved', { name }) });
   }
 
@@ -65,7 +84,10 @@ export function BuildEditor({ trees, initialDraft }: BuildEditorProps) {
   }
 
   function shareBuild(): void {
-    const message = t('planner.shareMessage', { job, code: createShareCode(build) });
+    const message = t('planner.shareMessage', {
+      job,
+      code: createShareCode(store.getState().build),
+    });
     shareSheet.shareText(message).catch(showErrorToast);
   }
 
@@ -84,7 +106,7 @@ export function BuildEditor({ trees, initialDraft }: BuildEditorProps) {
               onPress={() => setOpenSheet('job')}
             />
             <Chip
-              label={t('planner.levels.chip', { base: build.baseLevel, job: build.jobLevel })}
+              label={t('planner.levels.chip', { base: baseLevel, job: jobLevel })}
               onPress={() => setOpenSheet('levels')}
             />
             <Chip
@@ -93,7 +115,7 @@ export function BuildEditor({ trees, initialDraft }: BuildEditorProps) {
               onPress={() => setOpenSheet('import')}
             />
           </ChipRow>
-          <PointCounters pools={getPointPools(tree, build)} />
+          <PointCounters store={store} />
           {wasRepaired && <Banner message={t('planner.repaired')} />}
         </>
       }
@@ -104,14 +126,14 @@ export function BuildEditor({ trees, initialDraft }: BuildEditorProps) {
               icon="arrow-undo-outline"
               fill="muted"
               label={t('common.undo')}
-              disabled={editor.undoStack.length === 0}
-              onPress={editor.undoAction}
+              disabled={!canUndo}
+              onPress={() => store.getState().undoAction()}
             />
           </View>
           <Button
             variant="outline"
             label={t('planner.reset')}
-            disabled={build.skills.length === 0}
+            disabled={!canReset}
             onPress={() => editor.applyAction({ type: 'reset' })}
             className="grow"
           />
@@ -128,9 +150,7 @@ export function BuildEditor({ trees, initialDraft }: BuildEditorProps) {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'levels' && (
-        <LevelSheet tree={tree} build={build} onAction={editor.applyAction} onClose={closeSheet} />
-      )}
+      {openSheet === 'levels' && <LevelSheet editor={editor} onClose={closeSheet} />}
       {openSheet === 'import' && (
         <ImportSheet trees={trees} onImport={startBuild} onClose={closeSheet} />
       )}

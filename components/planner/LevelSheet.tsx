@@ -1,21 +1,20 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stepper } from '@/components/ui/Stepper';
-import type { SkillTree } from '@/lib/catalog/types';
+import type { BuildEditorHandle } from '@/hooks/useBuildEditor';
 import { t } from '@/lib/i18n';
-import { listLevelRanges, type Build, type LevelField, type LevelRange } from '@/lib/planner/build';
-import type { BuildAction, BuildRefusal } from '@/lib/planner/buildActions';
+import { listLevelRanges, type LevelField, type LevelRange } from '@/lib/planner/build';
+import type { BuildRefusal } from '@/lib/planner/buildActions';
 import { formatRefusal } from '@/lib/planner/messages';
 
 interface LevelSheetProps {
-  tree: SkillTree;
-  build: Build;
-  onAction: (action: BuildAction) => BuildRefusal | null;
+  editor: BuildEditorHandle;
   onClose: () => void;
 }
 
@@ -28,12 +27,13 @@ function listPresetLevels({ min, max }: LevelRange): number[] {
   return levels.filter((level) => level % step === 0 || level === max).slice(-MAX_PRESET_COUNT);
 }
 
-export function LevelSheet({ tree, build, onAction, onClose }: LevelSheetProps) {
+export function LevelSheet({ editor: { store, applyAction }, onClose }: LevelSheetProps) {
+  const { tree, build } = useStore(store);
   const [refusal, setRefusal] = useState<BuildRefusal | null>(null);
 
   function renderField([field, range]: [LevelField, LevelRange]) {
     const label = t(`planner.levels.${field}`);
-    const setLevel = (level: number) => setRefusal(onAction({ type: 'setLevel', field, level }));
+    const setLevel = (level: number) => setRefusal(applyAction({ type: 'setLevel', field, level }));
     return (
       <View key={field}>
         <Stepper label={label} value={build[field] ?? range.max} {...range} onChange={setLevel} />

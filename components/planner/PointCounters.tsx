@@ -1,9 +1,11 @@
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Text } from '@/components/ui/Text';
 import { t } from '@/lib/i18n';
 import { formatJobName } from '@/lib/planner/messages';
-import type { PointPool } from '@/lib/planner/pointPools';
+import { getPointPools, type PointPool } from '@/lib/planner/pointPools';
+import type { BuildEditorStore } from '@/stores/buildEditor';
 
 function PointCounter({ pool, isOnlyPool }: { pool: PointPool; isOnlyPool: boolean }) {
   const { tierName, usedPoints, totalPoints } = pool;
@@ -33,7 +35,9 @@ function PointCounter({ pool, isOnlyPool }: { pool: PointPool; isOnlyPool: boole
   );
 }
 
-export function PointCounters({ pools }: { pools: PointPool[] }) {
+export function PointCounters({ store }: { store: BuildEditorStore }) {
+  const { tree, build } = useStore(store);
+  const pools = getPointPools(tree, build);
   return (
     <View className="-mt-1 flex-row gap-4 px-0.5 pb-1">
       {pools.map((pool, tier) => (

@@ -1,19 +1,21 @@
+import { useStore } from 'zustand';
+
 import { ScrollBody } from '@/components/navigation/ScrollBody';
 import { SkillGrid } from '@/components/planner/SkillGrid';
 import { SkillPanel } from '@/components/planner/SkillPanel';
 import { Text } from '@/components/ui/Text';
+import type { BuildEditorHandle } from '@/hooks/useBuildEditor';
 import { t } from '@/lib/i18n';
 import { formatJobName } from '@/lib/planner/messages';
 import { listMissingPrerequisites } from '@/lib/planner/prerequisites';
-import type { BuildEditorState } from '@/stores/buildEditor';
 
 /** The scrolling grids of all tiers, over the selected skill's panel. */
-export function SkillTreeView({ editor }: { editor: BuildEditorState }) {
-  const { tree, build, selectedSkill, refusal, applyAction, selectSkill } = editor;
+export function SkillTreeView({ editor }: { editor: BuildEditorHandle }) {
+  const { tree, build, selectedSkill, refusal, selectSkill } = useStore(editor.store);
   const missingPrerequisites = selectedSkill
     ? listMissingPrerequisites(tree, build, selectedSkill)
     : [];
-  const sharedProps = { tree, build, missingPrerequisites, onAction: applyAction };
+  const sharedProps = { tree, build, missingPrerequisites, onAction: editor.applyAction };
   return (
     <>
       <ScrollBody key={tree.id}>
