@@ -52,7 +52,7 @@ export function Text({ variant = 'body', color = 'text', className, style, ...pr
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       lineBreakStrategyIOS="hangul-word"
-      className={`${FONTS[getLocale()][font]} ${size} ${className ?? ''}`}
+      className={`web:break-keep ${FONTS[getLocale()][font]} ${size} ${className ?? ''}`}
       style={[{ color: colors[color] }, style]}
       {...props}
     />

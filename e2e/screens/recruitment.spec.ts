@@ -15,9 +15,10 @@ test('recruit list', async ({ page }) => {
   await stallApi(page, '/recruits?*');
   await page.goto('/community');
   await captureWithText(page, t('recruitment.anyKind'), 'recruitment/list-loading');
+  await page.goto('about:blank');
   await restoreApi(page);
   await failApi(page, '/recruits?*');
-  await page.reload();
+  await page.goto('/community');
   await captureWithText(page, t('errors.title'), 'recruitment/list-error');
   await restoreApi(page);
   await page.reload();
