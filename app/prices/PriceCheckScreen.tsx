@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { ItemPickerSheet } from '@/components/catalog/ItemPicker';
@@ -7,6 +8,7 @@ import { Screen } from '@/components/navigation/Screen';
 import { ScrollBody } from '@/components/navigation/ScrollBody';
 import { ServerSwitch } from '@/components/navigation/ServerSwitch';
 import { PriceCheckResults } from '@/components/prices/PriceCheckResults';
+import { WatchButton } from '@/components/prices/WatchButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -78,12 +80,17 @@ export function PriceCheckScreen({ navigation }: ScreenProps<'PriceCheck'>) {
         {item ? (
           <>
             <Card className="pt-1.5">
-              <ListRow
-                leading={<ItemTile icon={item.icon} category={item.category} />}
-                title={formatItemName(item.name, item.slots)}
-                subtitle={t('prices.check.changeItem')}
-                onPress={() => setOpenPicker('item')}
-              />
+              <View className="flex-row items-center gap-2">
+                <View className="flex-1">
+                  <ListRow
+                    leading={<ItemTile icon={item.icon} category={item.category} />}
+                    title={formatItemName(item.name, item.slots)}
+                    subtitle={t('prices.check.changeItem')}
+                    onPress={() => setOpenPicker('item')}
+                  />
+                </View>
+                <WatchButton server={server} itemId={item.id} name={item.name} fill="muted" />
+              </View>
               {isEquipment && (
                 <Stepper
                   label={t('prices.check.refine')}

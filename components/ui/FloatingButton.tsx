@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Icon } from '@/components/ui/Icon';
 import type { IconButtonProps } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,13 +12,15 @@ type FloatingButtonProps = Pick<IconButtonProps, 'icon' | 'label' | 'onPress' | 
 
 export function FloatingButton({ icon, label, ...props }: FloatingButtonProps) {
   return (
-    <Touchable
-      aria-label={label}
-      className="absolute bottom-3 right-3.5 h-14 w-14 items-center justify-center rounded-full bg-accent"
-      style={SHADOWS.floating}
-      {...props}
-    >
-      <Icon name={icon} size={28} color="onAccent" />
-    </Touchable>
+    // The backing keeps the list from showing through the dimmed button.
+    <View className="absolute bottom-3 right-3.5 rounded-full bg-surface" style={SHADOWS.floating}>
+      <Touchable
+        aria-label={label}
+        className="h-14 w-14 items-center justify-center rounded-full bg-accent"
+        {...props}
+      >
+        <Icon name={icon} size={28} color="onAccent" />
+      </Touchable>
+    </View>
   );
 }

@@ -141,6 +141,7 @@ test('price history', async ({ page }) => {
   const url = '/market/RO/items/4001/history';
   await captureRequestStates(page, 'market/history', url, '/items/*/history?**');
   await waitForText(page, 'market.history.usual');
+  await page.getByText(t('market.history.today'), { exact: true }).waitFor();
   await page.mouse.click(240, 330);
   await captureScreen(page, 'market/history');
   await captureOffline(page, 'market/history');

@@ -100,7 +100,7 @@ export const planner = {
   },
   tools: {
     skillsSubtitle: '찍기 전에 포인트를 계획하세요',
-    outfitsTitle: '의상 시뮬레이터',
+    outfitsTitle: '코디 시뮬레이터',
     outfitsSubtitle: '사기 전에 먼저 입어 보세요',
     priceCheckTitle: '시세 확인',
     priceCheckSubtitle: '얼마에 팔면 좋을까요?',
