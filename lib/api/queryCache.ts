@@ -37,7 +37,9 @@ function trimQuery(query: PersistedQuery): PersistedQuery {
   const firstPage = isInfiniteData(data)
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
-  return { ...query, state: { ...query.state, data: firstPage, status: 'success', error: null } };
+  // Invalidated, so that a restart fetches it again however recently it was stored.
+  const changes = { data: firstPage, status: 'success', error: null, isInvalidated: true } as const;
+  return { ...query, state: { ...query.state, ...changes } };
 }
 
 function serializeCache(client: PersistedClient): string {
