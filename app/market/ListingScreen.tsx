@@ -110,6 +110,7 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
                 <PricePositionCard
                   name={formatRefinedName(detail.itemName, detail.refine)}
                   price={detail.price}
+                  hasCards={detail.hasCards === true}
                   position={detail.pricePosition}
                 />
               )}

@@ -12,10 +12,11 @@ import { formatNumber } from '@/lib/numberFormat';
 interface PricePositionCardProps {
   name: string;
   price: number;
+  hasCards: boolean;
   position: Schemas['PricePosition'];
 }
 
-export function PricePositionCard({ name, price, position }: PricePositionCardProps) {
+export function PricePositionCard({ name, price, hasCards, position }: PricePositionCardProps) {
   const { sampleSize, min, median, max, cheaperCount } = position;
   return (
     <Card title={t('market.listing.position', { count: sampleSize, name })}>
@@ -49,6 +50,11 @@ export function PricePositionCard({ name, price, position }: PricePositionCardPr
           ? t('market.listing.positionCheapest')
           : t('market.listing.positionCheaper', { count: cheaperCount })}
       </Text>
+      {hasCards && (
+        <Text variant="caption" color="textMuted" className="-mt-2">
+          {t('market.listing.positionWithCards')}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -81,6 +81,7 @@ export const market = {
       one: 'Against 1 other %{name} listing',
       other: 'Against %{count} other %{name} listings',
     },
+    positionWithCards: 'They all hold cards, but not always these ones.',
     positionMedian: 'median %{price}',
     positionCheapest: 'None of them is cheaper.',
     positionCheaper: { one: '1 of them is cheaper.', other: '%{count} of them are cheaper.' },

@@ -78,6 +78,7 @@ export const market = {
     outlier: '다른 노점과 가격 차이가 아주 커요. 사기 전에 자릿수를 확인하세요.',
     deal: '평소 가격 %{price}보다 %{percent}% 저렴해요',
     position: { one: '다른 %{name} 매물 1개와 비교', other: '다른 %{name} 매물 %{count}개와 비교' },
+    positionWithCards: '모두 카드가 꽂힌 매물이지만, 카드 종류는 다를 수 있어요.',
     positionMedian: '중간값 %{price}',
     positionCheapest: '이보다 싼 매물은 없어요.',
     positionCheaper: { one: '더 싼 매물이 1개 있어요.', other: '더 싼 매물이 %{count}개 있어요.' },
