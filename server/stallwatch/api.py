@@ -1,5 +1,6 @@
 """The HTTP and WebSocket application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -92,4 +93,7 @@ def create_app(settings: Settings) -> FastAPI:
 def create_app_from_environment() -> FastAPI:
     """Uvicorn's factory, called once in each API process."""
     configure_logging()
-    return create_app(Settings())
+    app = create_app(Settings())
+    # Modules and schemas live as long as the process, so no collection needs to scan them.
+    gc.freeze()
+    return app

@@ -8,6 +8,7 @@ from functools import partial
 from typing import Any, ClassVar
 
 import asyncpg
+from pydantic_core import from_json
 from sqlalchemy import DateTime, Enum, MetaData, Text, exc
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -101,6 +102,7 @@ def create_engine(
         max_overflow=pool_size,
         pool_timeout=10,
         hide_parameters=True,
+        json_deserializer=from_json,
     )
 
 

@@ -46,7 +46,9 @@ async def search_listings(
     filters = _build_search_filters(parameters, query)
     statement = build_search_statement(frozenset(filters), parameters.sort)
     values = filters | {"server": server, "row_limit": parameters.limit + 1}
-    rows = (await session.execute(statement, values)).all()
+    # On the connection, since the session would pass each row through the ORM's loading.
+    connection = await session.connection()
+    rows = (await connection.execute(statement, values)).all()
     summary = rows[0]._asdict()
     listings, next_cursor = split_page(
         build_listing_rows(rows) if summary["id"] else [],
