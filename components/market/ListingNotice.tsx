@@ -5,7 +5,7 @@ import type { Listing } from '@/lib/market/listingText';
 import { formatPrice } from '@/lib/numberFormat';
 import { formatTimeAgo } from '@/lib/time';
 
-/** The one thing to know first about a listing: it is gone, an outlier or a deal. */
+/** The most important status of a listing: sold out, an outlier or a deal. */
 export function ListingNotice({ listing }: { listing: Listing }) {
   const now = useCurrentTime();
   const { soldOut, seenAt, isOutlier, discountPercent, referencePrice } = listing;

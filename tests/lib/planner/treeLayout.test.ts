@@ -23,7 +23,7 @@ function assertForAllTrees(check) {
   );
   fc.assert(property, {
     ...PROPERTY_OPTIONS,
-    examples: BUNDLED_TREES.map((tree) => [tree] as any),
+    examples: BUNDLED_TREES.map((tree) => [tree]),
   });
 }
 
