@@ -1,6 +1,5 @@
 """The HTTP and WebSocket application."""
 
-import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -17,6 +16,7 @@ from stallwatch.body_limits import BodyLimitMiddleware
 from stallwatch.catalog import routes as catalog_routes
 from stallwatch.community import routes as community_routes
 from stallwatch.error_handlers import ErrorResponse, add_error_handlers
+from stallwatch.garbage_collection import tune_garbage_collector
 from stallwatch.log_config import configure_logging
 from stallwatch.market import routes as market_routes
 from stallwatch.moderation import routes as moderation_routes
@@ -94,6 +94,5 @@ def create_app_from_environment() -> FastAPI:
     """Uvicorn's factory, called once in each API process."""
     configure_logging()
     app = create_app(Settings())
-    # Modules and schemas live as long as the process, so no collection needs to scan them.
-    gc.freeze()
+    tune_garbage_collector()
     return app

@@ -22,6 +22,7 @@ from stallwatch.catalog.seed_catalog import load_seed_catalog
 from stallwatch.crawler import commands as crawler_commands
 from stallwatch.crawler.sources import SourceSettingsError, validate_source_settings
 from stallwatch.database import DatabaseConnectionError, create_engine, create_session_factory
+from stallwatch.garbage_collection import tune_garbage_collector
 from stallwatch.log_config import configure_logging
 from stallwatch.migration import SchemaVersionError, require_current_schema, upgrade_schema
 from stallwatch.settings import DatabaseSettings, Settings
@@ -112,6 +113,7 @@ def start_worker() -> None:
     settings = Settings()
     validate_source_settings(settings)
     asyncio.run(_check_database(settings.database_url))
+    tune_garbage_collector()
     asyncio.run(_run_worker_until_signal(settings))
 
 

@@ -13,7 +13,7 @@ from stallwatch.alerts.models import AlertEventKind, AlertReferenceType, AlertRu
 from stallwatch.catalog.models import ItemCategory
 from stallwatch.clock import get_current_time
 from stallwatch.game_server import GameServer
-from stallwatch.market.bulk_sql import build_any_condition
+from stallwatch.market.bulk_sql import ALLOW_CACHED_PLANS, build_any_condition
 from stallwatch.signals import Channel, publish_signal
 
 # 200 ids and their commas fit NOTIFY's 8,000-byte payload.
@@ -85,6 +85,7 @@ async def store_events(session: AsyncSession, *, events: Sequence[NewEvent]) -> 
     events = [event for event in events if event.rule_id is None or event.rule_id in rule_ids]
     if not events:
         return
+    await session.execute(select(ALLOW_CACHED_PLANS))
     arrays = dict(zip(NewEvent._fields, map(list, zip(*events, strict=True)), strict=True))
     result = await session.scalars(_STORE_EVENTS, {**arrays, "now": get_current_time()})
     if notified_user_ids := result.all():
