@@ -20,8 +20,10 @@ from sqlalchemy.orm import DeclarativeBase
 
 CONNECT_TIMEOUT_SECONDS = 5
 
-# PostgreSQL ends the session of a vanished host, and so releases its locks, after about 30 s.
-_KEEPALIVE_SETTINGS = {
+_SESSION_SETTINGS = {
+    # Compiling a bulk statement takes longer than running it.
+    "jit": "off",
+    # PostgreSQL ends the session of a vanished host, and so releases its locks, after about 30 s.
     "tcp_keepalives_idle": "15",
     "tcp_keepalives_interval": "5",
     "tcp_keepalives_count": "3",
@@ -81,7 +83,7 @@ async def connect(database_url: str, *, timeout_seconds: float | None) -> asyncp
             database_url,
             timeout=CONNECT_TIMEOUT_SECONDS,
             command_timeout=timeout_seconds,
-            server_settings=_KEEPALIVE_SETTINGS,
+            server_settings=_SESSION_SETTINGS,
         )
     except ValueError as error:  # Its message can quote a part of the password.
         raise DatabaseConnectionError("the URL is malformed") from error

@@ -21,7 +21,7 @@ from sqlalchemy import (
     select,
     true,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, distinct_on
 from sqlalchemy.orm import aliased
 
 from stallwatch.market.baselines import build_baseline_join
@@ -85,7 +85,13 @@ def _select_matches(filter_names: frozenset[str]) -> AnySelect:
     if not name_id_arrays:
         return statement.where(SearchEntry.server == server, SearchEntry.is_primary)
 
-    statement = statement.where(SearchEntry.name_id == any_(name_id_arrays[0])).distinct()
+    # Several names of a listing can match. Removing those duplicates by sorting leaves the rows in
+    # the order that the summary needs, which is cheaper than hashing them first.
+    statement = (
+        statement.where(SearchEntry.name_id == any_(name_id_arrays[0]))
+        .ext(distinct_on(SearchEntry.price, SearchEntry.listing_id))
+        .order_by(SearchEntry.price, SearchEntry.listing_id)
+    )
     for name_ids in name_id_arrays[1:]:
         other = aliased(SearchEntry)
         has_name = and_(other.server == server, other.name_id == any_(name_ids))
