@@ -6,10 +6,10 @@ from uuid import UUID
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from stallwatch.accounts.keyed_hash import hash_email
 from stallwatch.accounts.models import RetainedBan, User
 from stallwatch.clock import get_current_time
 from stallwatch.errors import ForbiddenError, NotFoundError
+from stallwatch.keyed_hash import hash_email
 from stallwatch.settings import Settings
 
 

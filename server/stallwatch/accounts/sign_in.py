@@ -12,16 +12,15 @@ from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from stallwatch.accounts.keyed_hash import compute_keyed_hash, hash_email
 from stallwatch.accounts.mail import MailFailedError, send_code_mail
 from stallwatch.accounts.models import Locale, SignInCode
 from stallwatch.accounts.schemas import Account, SignInResult
 from stallwatch.accounts.tokens import issue_token
 from stallwatch.accounts.users import get_or_create_user
-from stallwatch.client_network import get_client_network
 from stallwatch.clock import get_current_time
 from stallwatch.database import SessionFactory
 from stallwatch.errors import ApiError
+from stallwatch.keyed_hash import compute_keyed_hash, hash_client_address, hash_email
 from stallwatch.rate_limits.service import RateLimit, enforce_rate_limit, refund_rate_limit_hit
 from stallwatch.settings import Settings
 
@@ -59,9 +58,7 @@ async def send_sign_in_code(
 ) -> None:
     """Mail a new code. If the mail fails, the previous code and the email's quota remain."""
     email_hash = hash_email(email, settings=settings)
-    client_hash = compute_keyed_hash(
-        "client", get_client_network(client_address), settings=settings
-    )
+    client_hash = hash_client_address(client_address, settings=settings)
     async with session_factory.begin() as session:
         await enforce_rate_limit(session, CODES_PER_CLIENT, subject=client_hash)
         await enforce_rate_limit(session, CODES_PER_EMAIL, subject=email_hash)

@@ -9,11 +9,11 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.accounts.bans import claim_retained_ban, require_unbanned, retain_active_ban
-from stallwatch.accounts.keyed_hash import hash_email
 from stallwatch.accounts.models import Locale, SignInCode, User
 from stallwatch.accounts.nicknames import generate_nickname, is_reserved_nickname
 from stallwatch.accounts.schemas import AccountUpdate
 from stallwatch.errors import ConflictError, NotFoundError, UnauthorizedError
+from stallwatch.keyed_hash import hash_email
 from stallwatch.normalization import normalize_text
 from stallwatch.rate_limits.service import RateLimit, enforce_rate_limit
 from stallwatch.settings import Settings

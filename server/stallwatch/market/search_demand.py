@@ -1,15 +1,14 @@
 """Keywords that users searched, for sources that can only be crawled one keyword at a time."""
 
-import hmac
 from collections.abc import Sequence
 from datetime import timedelta
 
 from sqlalchemy import Select, and_, bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from stallwatch.client_network import get_client_network
 from stallwatch.clock import get_current_time
 from stallwatch.game_server import GameServer
+from stallwatch.keyed_hash import hash_client_address
 from stallwatch.market.bulk_sql import get_table, upsert_rows
 from stallwatch.market.models import SearchDemand
 from stallwatch.normalization import normalize_text
@@ -75,10 +74,7 @@ async def request_crawl(
     if not is_crawlable or not is_keyword_driven(settings, server):
         return False
 
-    secret = settings.secret_key.get_secret_value().encode()
-    requester_hash = hmac.digest(
-        secret, get_client_network(client_address).encode(), "sha256"
-    ).hex()
+    requester_hash = hash_client_address(client_address, settings=settings)
     now = get_current_time()
     values = {
         "server": server,

@@ -1,5 +1,6 @@
 import hmac
 
+from stallwatch.client_network import get_client_network
 from stallwatch.settings import Settings
 
 
@@ -11,3 +12,7 @@ def compute_keyed_hash(purpose: str, value: str, *, settings: Settings) -> str:
 
 def hash_email(email: str, *, settings: Settings) -> str:
     return compute_keyed_hash("email", email, settings=settings)
+
+
+def hash_client_address(address: str, *, settings: Settings) -> str:
+    return compute_keyed_hash("client", get_client_network(address), settings=settings)
