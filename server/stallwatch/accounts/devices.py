@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -5,12 +7,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from stallwatch.accounts.models import AuthToken, Device
 from stallwatch.accounts.schemas import DeviceRegistration
 from stallwatch.clock import get_current_time
+from stallwatch.rate_limits.service import RateLimit, enforce_rate_limit
+
+DEVICE_REGISTRATIONS = RateLimit("device_registrations", max_hits=120, window=timedelta(minutes=1))
 
 
 async def save_device(
     session: AsyncSession, *, auth_token: AuthToken, registration: DeviceRegistration
 ) -> Device:
     """Give the push token to the caller, whoever registered it before."""
+    await enforce_rate_limit(session, DEVICE_REGISTRATIONS, subject=auth_token.user_id)
     # One sign-in is one phone, so a rotated push token replaces the previous one.
     await session.execute(
         delete(Device).where(

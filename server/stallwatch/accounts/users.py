@@ -19,6 +19,7 @@ from stallwatch.rate_limits.service import RateLimit, enforce_rate_limit
 from stallwatch.settings import Settings
 from stallwatch.signals import Channel, publish_signal
 
+ACCOUNT_UPDATES = RateLimit("account_updates", max_hits=120, window=timedelta(minutes=1))
 NICKNAME_CHANGES = RateLimit("nickname_changes", max_hits=10, window=timedelta(hours=1))
 
 
@@ -59,6 +60,7 @@ async def get_or_create_user(
 
 
 async def update_user(session: AsyncSession, *, user: User, changes: AccountUpdate) -> User:
+    await enforce_rate_limit(session, ACCOUNT_UPDATES, subject=user.id)
     if changes.nickname is not None:
         await _change_nickname(session, user=user, nickname=changes.nickname)
     preferences = changes.model_dump(by_alias=False, exclude_none=True, exclude={"nickname"})

@@ -18,6 +18,8 @@ from stallwatch.rate_limits.service import RateLimit, enforce_rate_limit
 MAX_SAVES_PER_KIND = 200
 # The earliest time that a pagination cursor can hold.
 MIN_UPDATED_AT = datetime(2000, 1, 1, tzinfo=UTC)
+# A phone uploads all of its saves at sign-in, up to 200 of each kind.
+UPLOAD_RATE_LIMIT = RateLimit("save_upload", max_hits=1000, window=timedelta(minutes=1))
 # Tombstones are permanent and count toward no limit, so their growth rate is bounded.
 DELETION_RATE_LIMIT = RateLimit("save_deletion", max_hits=1000, window=timedelta(days=1))
 
@@ -48,6 +50,7 @@ async def put_save(
 ) -> Save:
     """Store `body` unless the stored version is later, and return the version that won."""
     await lock_account(session, user_id=user_id)
+    await enforce_rate_limit(session, UPLOAD_RATE_LIMIT, subject=user_id)
     # A timestamp from a clock that is ahead would beat every later edit from other devices.
     updated_at = max(MIN_UPDATED_AT, min(body.updated_at, get_current_time())).astimezone(UTC)
     save = await session.get(Save, (user_id, kind, save_id))
