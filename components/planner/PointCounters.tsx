@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,8 +8,8 @@ import { formatJobName } from '@/lib/planner/messages';
 import { getPointPools, type PointPool } from '@/lib/planner/pointPools';
 import type { BuildEditorStore } from '@/stores/buildEditor';
 
-function PointCounter({ pool, isOnlyPool }: { pool: PointPool; isOnlyPool: boolean }) {
-  const { tierName, usedPoints, totalPoints } = pool;
+const PointCounter = memo(function PointCounter(props: PointPool & { isOnlyPool: boolean }) {
+  const { tierName, usedPoints, totalPoints, isOnlyPool } = props;
   const job = formatJobName(tierName);
   return (
     <View
@@ -33,15 +34,16 @@ function PointCounter({ pool, isOnlyPool }: { pool: PointPool; isOnlyPool: boole
       </View>
     </View>
   );
-}
+});
 
 export function PointCounters({ store }: { store: BuildEditorStore }) {
-  const { tree, build } = useStore(store);
+  const tree = useStore(store, (state) => state.tree);
+  const build = useStore(store, (state) => state.build);
   const pools = getPointPools(tree, build);
   return (
     <View className="-mt-1 flex-row gap-4 px-0.5 pb-1">
       {pools.map((pool, tier) => (
-        <PointCounter key={tier} pool={pool} isOnlyPool={pools.length === 1} />
+        <PointCounter key={tier} {...pool} isOnlyPool={pools.length === 1} />
       ))}
     </View>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { GAME_ICON_VIEW_SIZE, getGameIconPath } from '@/components/ui/GameIcon';
@@ -16,6 +17,11 @@ const VIEW_SIZE = 56;
 const GLYPH_SIZE = 32;
 const GLYPH_TRANSFORM = `translate(12 10) scale(${GLYPH_SIZE / GAME_ICON_VIEW_SIZE})`;
 
+// A change of the border alone does not parse the path's transform again.
+const GlyphPath = memo(function GlyphPath({ icon, fill }: { icon: string; fill: string }) {
+  return <Path d={getGameIconPath(icon)} fill={fill} transform={GLYPH_TRANSFORM} />;
+});
+
 interface SkillGlyphProps {
   icon: string;
   state: SkillState;
@@ -23,7 +29,8 @@ interface SkillGlyphProps {
   borderColor?: ColorName;
 }
 
-export function SkillGlyph({ icon, state, size, borderColor }: SkillGlyphProps) {
+export const SkillGlyph = memo(function SkillGlyph(props: SkillGlyphProps) {
+  const { icon, state, size, borderColor } = props;
   const { colors } = useTheme();
   const { fill, border, glyph } = STATE_COLORS[state];
   return (
@@ -38,7 +45,7 @@ export function SkillGlyph({ icon, state, size, borderColor }: SkillGlyphProps) 
         stroke={colors[borderColor ?? border]}
         strokeWidth={borderColor ? 2.5 : 1.75}
       />
-      <Path d={getGameIconPath(icon)} fill={colors[glyph]} transform={GLYPH_TRANSFORM} />
+      <GlyphPath icon={icon} fill={colors[glyph]} />
     </Svg>
   );
-}
+});

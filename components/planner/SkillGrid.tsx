@@ -1,28 +1,38 @@
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useStore } from 'zustand';
 
-import { getTileHeight, SkillTile, type SkillHandlers } from '@/components/planner/SkillTile';
+import { getTileHeight, SkillTile } from '@/components/planner/SkillTile';
 import { Text } from '@/components/ui/Text';
+import type { BuildEditorHandle } from '@/hooks/useBuildEditor';
 import { useTheme } from '@/hooks/useTheme';
-import type { SkillTree, TreeSkill } from '@/lib/catalog/types';
-import { getSkillLevel, type Build } from '@/lib/planner/build';
+import type { SkillTree } from '@/lib/catalog/types';
+import { getSkillLevel } from '@/lib/planner/build';
 import { formatRoundedPath, routeEdge } from '@/lib/planner/edgeRouting';
-import { getSkillState, type SkillRequirement } from '@/lib/planner/prerequisites';
-import { COLUMN_COUNT, layOutTier } from '@/lib/planner/treeLayout';
+import { COLUMN_COUNT, layOutTier, type SkillEdge } from '@/lib/planner/treeLayout';
+import { isSkillRequired, type BuildEditorStore } from '@/stores/buildEditor';
 
 const ROW_GAP = 22;
 // The screen's gutter and the card's padding, on both sides.
 const HORIZONTAL_INSET = 2 * (12 + 4);
 
 interface PrerequisiteLineProps {
+  store: BuildEditorStore;
+  edge: SkillEdge;
   path: string;
-  isMet: boolean;
-  isHighlighted: boolean;
 }
 
-const PrerequisiteLine = memo(function PrerequisiteLine(props: PrerequisiteLineProps) {
-  const { path, isMet, isHighlighted } = props;
+function PrerequisiteLine({ store, edge, path }: PrerequisiteLineProps) {
+  const { from, to, requiredLevel } = edge;
+  const isMet = useStore(
+    store,
+    ({ build }) => getSkillLevel(build, from.skill.id) >= requiredLevel,
+  );
+  const isHighlighted = useStore(
+    store,
+    (state) => !isMet && (state.selectedSkill === to.skill || isSkillRequired(state, to.skill)),
+  );
   const { colors } = useTheme();
   const unmetColor = isHighlighted ? colors.text : colors.borderStrong;
   return (
@@ -35,20 +45,20 @@ const PrerequisiteLine = memo(function PrerequisiteLine(props: PrerequisiteLineP
       strokeDasharray={isMet ? undefined : '3 3'}
     />
   );
-});
+}
 
-interface SkillGridProps extends SkillHandlers {
+interface SkillGridProps {
+  editor: BuildEditorHandle;
   tree: SkillTree;
   tier: number;
   title?: string;
-  build: Build;
-  selectedSkill: TreeSkill | null;
-  missingPrerequisites: SkillRequirement[];
 }
 
-/** One class tier's skills, with a line to each from its prerequisites in that tier. */
-export function SkillGrid(props: SkillGridProps) {
-  const { tree, tier, title, build, selectedSkill, missingPrerequisites, ...handlers } = props;
+/**
+ * One class tier's skills, with a line to each from its prerequisites in that tier. Each tile and
+ * line subscribes to its own state, so a tap does not render the grid.
+ */
+export function SkillGrid({ editor, tree, tier, title }: SkillGridProps) {
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = width - HORIZONTAL_INSET;
 
@@ -57,15 +67,13 @@ export function SkillGrid(props: SkillGridProps) {
     const cellHeight = getTileHeight(fontScale);
     const metrics = { cellWidth: gridWidth / COLUMN_COUNT, cellHeight, rowGap: ROW_GAP };
     const lines = edges.map((edge) => ({
-      ...edge,
+      edge,
       path: formatRoundedPath(routeEdge(edge, nodes, metrics)),
     }));
     return { nodes, lines, metrics, gridHeight: rowCount * (cellHeight + ROW_GAP) - ROW_GAP };
   }, [tree, tier, gridWidth, fontScale]);
 
   if (nodes.length === 0) return null;
-  const isRequired = (skill: TreeSkill) =>
-    missingPrerequisites.some((requirement) => requirement.skill === skill);
   return (
     <View className="gap-3 rounded-card bg-surface px-1 pb-2 pt-3.5">
       {title && (
@@ -75,26 +83,17 @@ export function SkillGrid(props: SkillGridProps) {
       )}
       <View style={{ height: gridHeight }}>
         <Svg aria-hidden width={gridWidth} height={gridHeight}>
-          {lines.map(({ from, to, requiredLevel, path }) => (
+          {lines.map(({ edge, path }) => (
             <PrerequisiteLine
-              key={`${from.skill.id}-${to.skill.id}`}
+              key={`${edge.from.skill.id}-${edge.to.skill.id}`}
+              store={editor.store}
+              edge={edge}
               path={path}
-              isMet={getSkillLevel(build, from.skill.id) >= requiredLevel}
-              isHighlighted={to.skill === selectedSkill || isRequired(to.skill)}
             />
           ))}
         </Svg>
         {nodes.map((node) => (
-          <SkillTile
-            key={node.skill.id}
-            node={node}
-            metrics={metrics}
-            level={getSkillLevel(build, node.skill.id)}
-            state={getSkillState(tree, build, node.skill)}
-            isSelected={node.skill === selectedSkill}
-            isRequired={isRequired(node.skill)}
-            {...handlers}
-          />
+          <SkillTile key={node.skill.id} editor={editor} node={node} metrics={metrics} />
         ))}
       </View>
     </View>

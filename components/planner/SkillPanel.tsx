@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { SkillGlyph } from '@/components/planner/SkillGlyph';
 import { Badge } from '@/components/ui/Badge';
@@ -7,52 +8,131 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { SHADOWS } from '@/constants/theme';
-import type { SkillTree, TreeSkill } from '@/lib/catalog/types';
+import type { BuildEditorHandle } from '@/hooks/useBuildEditor';
+import type { TreeSkill } from '@/lib/catalog/types';
 import { t } from '@/lib/i18n';
-import { getSkillLevel, type Build } from '@/lib/planner/build';
-import type { BuildAction, BuildRefusal } from '@/lib/planner/buildActions';
+import { getSkillLevel } from '@/lib/planner/build';
 import { formatRefusal, formatRequirements } from '@/lib/planner/messages';
-import {
-  countRequiredPoints,
-  getSkillState,
-  type SkillRequirement,
-} from '@/lib/planner/prerequisites';
+import { countRequiredPoints, getSkillState } from '@/lib/planner/prerequisites';
+import type { BuildEditorState, BuildEditorStore } from '@/stores/buildEditor';
 
 const MIN_FULL_PANEL_WIDTH = 350;
 
-interface SkillPanelProps {
-  tree: SkillTree;
-  build: Build;
-  skill: TreeSkill;
-  missingPrerequisites: SkillRequirement[];
-  refusal: BuildRefusal | null;
-  onAction: (action: BuildAction) => unknown;
-  onClose: () => void;
+interface PanelPartProps {
+  editor: BuildEditorHandle;
+  isCompact: boolean;
 }
 
-function RefusalNotice({ refusal }: { refusal: BuildRefusal }) {
+const selectIsLocked = (state: BuildEditorState) => state.missingPrerequisites.length > 0;
+
+function SkillSummary({ editor: { store }, isCompact }: PanelPartProps) {
+  const skill = useStore(store, ({ selectedSkill }) => selectedSkill);
+  const state = useStore(store, ({ tree, build }) => skill && getSkillState(tree, build, skill));
+  const hasDescription = useStore(store, ({ refusal }) => !(isCompact && refusal));
+  if (!skill || !state) return null;
   return (
-    <View
-      role="alert"
-      className="flex-row items-center gap-2 rounded-control bg-tabBar px-3 py-2.5"
-    >
-      <Icon name="alert-circle" size={18} color="warning" />
-      <Text variant="caption" color="onTabBar" className="flex-1">
-        {formatRefusal(refusal)}
-      </Text>
+    <>
+      <SkillGlyph icon={skill.icon} state={state} size={isCompact ? 36 : 48} />
+      <View className="flex-1">
+        <Text role="heading" variant="heading">
+          {skill.name}
+        </Text>
+        {hasDescription && (
+          <Text variant="caption" color="textMuted">
+            {skill.description}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+function SkillNotices({ editor: { store } }: { editor: BuildEditorHandle }) {
+  const refusal = useStore(store, (state) => state.refusal);
+  const requirements = useStore(store, (state) => formatRequirements(state.missingPrerequisites));
+  return (
+    <>
+      {refusal && (
+        <View
+          role="alert"
+          className="flex-row items-center gap-2 rounded-control bg-tabBar px-3 py-2.5"
+        >
+          <Icon name="alert-circle" size={18} color="warning" />
+          <Text variant="caption" color="onTabBar" className="flex-1">
+            {formatRefusal(refusal)}
+          </Text>
+        </View>
+      )}
+      {requirements !== '' && refusal?.code !== 'missingPrerequisites' && (
+        <Text variant="captionStrong">{t('planner.needs', { requirements })}</Text>
+      )}
+    </>
+  );
+}
+
+function SkillLevel({ store, skill }: { store: BuildEditorStore; skill: TreeSkill }) {
+  const level = useStore(store, ({ build }) => getSkillLevel(build, skill.id));
+  return (
+    <Text variant="title" className="min-w-8 text-center">
+      {level}
+    </Text>
+  );
+}
+
+function LevelButtons({ editor: { store, applyAction }, isCompact }: PanelPartProps) {
+  const skill = useStore(store, (state) => state.selectedSkill);
+  const isLocked = useStore(store, selectIsLocked);
+  if (!skill || (isCompact && isLocked)) return null;
+  return (
+    <View className="flex-row items-center gap-1">
+      <IconButton
+        icon="remove"
+        fill="muted"
+        label={t('common.decrease', { label: skill.name })}
+        onPress={() => applyAction({ type: 'removeLevel', skill })}
+      />
+      <SkillLevel store={store} skill={skill} />
+      <IconButton
+        icon="add"
+        fill="muted"
+        label={t('common.increase', { label: skill.name })}
+        onPress={() => applyAction({ type: 'addLevel', skill })}
+      />
     </View>
   );
 }
 
-/** The selected skill. Its buttons are last, so that a notice above never moves them. */
-export function SkillPanel(props: SkillPanelProps) {
-  const { tree, build, skill, missingPrerequisites, refusal, onAction, onClose } = props;
-  const isLocked = missingPrerequisites.length > 0;
+function PrerequisitesButtonOrBadge({ editor }: { editor: BuildEditorHandle }) {
+  const { store, applyAction } = editor;
+  const lockedSkill = useStore(store, (state) => selectIsLocked(state) && state.selectedSkill);
+  const cost = useStore(store, (state) =>
+    countRequiredPoints(state.build, state.missingPrerequisites),
+  );
+  const isQuest = useStore(store, (state) => state.selectedSkill?.isQuest);
+  const maxLevel = useStore(store, (state) => state.selectedSkill?.maxLevel ?? 0);
+  if (lockedSkill) {
+    return (
+      <Button
+        isCompact
+        variant="outline"
+        label={t('planner.addPrerequisites', { cost })}
+        onPress={() => applyAction({ type: 'addPrerequisites', skill: lockedSkill })}
+        className="flex-1"
+      />
+    );
+  }
+  if (isQuest) return <Badge tone="warning" icon="star" label={t('planner.questSkill')} />;
+  return <Badge tone="muted" label={t('planner.maxLevel', { level: maxLevel })} />;
+}
+
+/**
+ * The selected skill. Its buttons are last, so that a notice above never moves them. Each part
+ * subscribes to what it shows, so a tap does not render this frame.
+ */
+export function SkillPanel({ editor }: { editor: BuildEditorHandle }) {
   const { width, fontScale } = useWindowDimensions();
   // On a narrow screen the panel would cover the grid, so it drops what the state does not need.
   const isCompact = width / fontScale < MIN_FULL_PANEL_WIDTH;
-  const hasDescription = !(isCompact && refusal);
-  const hasLevelButtons = !(isCompact && isLocked);
   return (
     <View
       role="region"
@@ -61,73 +141,22 @@ export function SkillPanel(props: SkillPanelProps) {
       style={SHADOWS.bottomBar}
     >
       <View className="flex-row items-center gap-3">
-        <SkillGlyph
-          icon={skill.icon}
-          state={getSkillState(tree, build, skill)}
-          size={isCompact ? 36 : 48}
-        />
-        <View className="flex-1">
-          <Text role="heading" variant="heading">
-            {skill.name}
-          </Text>
-          {hasDescription && (
-            <Text variant="caption" color="textMuted">
-              {skill.description}
-            </Text>
-          )}
-        </View>
+        <SkillSummary editor={editor} isCompact={isCompact} />
         <View className="-mx-2 -mt-2 self-start">
           <IconButton
             icon="close"
             fill="none"
             color="textMuted"
             label={t('common.close')}
-            onPress={onClose}
+            onPress={() => editor.store.getState().selectSkill(null)}
           />
         </View>
       </View>
-      {refusal && <RefusalNotice refusal={refusal} />}
-      {isLocked && refusal?.code !== 'missingPrerequisites' && (
-        <Text variant="captionStrong">
-          {t('planner.needs', { requirements: formatRequirements(missingPrerequisites) })}
-        </Text>
-      )}
+      <SkillNotices editor={editor} />
       <View className="flex-row items-center gap-3">
-        {hasLevelButtons && (
-          <View className="flex-row items-center gap-1">
-            <IconButton
-              icon="remove"
-              fill="muted"
-              label={t('common.decrease', { label: skill.name })}
-              onPress={() => onAction({ type: 'removeLevel', skill })}
-            />
-            <Text variant="title" className="min-w-8 text-center">
-              {getSkillLevel(build, skill.id)}
-            </Text>
-            <IconButton
-              icon="add"
-              fill="muted"
-              label={t('common.increase', { label: skill.name })}
-              onPress={() => onAction({ type: 'addLevel', skill })}
-            />
-          </View>
-        )}
+        <LevelButtons editor={editor} isCompact={isCompact} />
         <View className="flex-1 flex-row justify-end">
-          {isLocked ? (
-            <Button
-              isCompact
-              variant="outline"
-              label={t('planner.addPrerequisites', {
-                cost: countRequiredPoints(build, missingPrerequisites),
-              })}
-              onPress={() => onAction({ type: 'addPrerequisites', skill })}
-              className="flex-1"
-            />
-          ) : skill.isQuest ? (
-            <Badge tone="warning" icon="star" label={t('planner.questSkill')} />
-          ) : (
-            <Badge tone="muted" label={t('planner.maxLevel', { level: skill.maxLevel })} />
-          )}
+          <PrerequisitesButtonOrBadge editor={editor} />
         </View>
       </View>
     </View>

@@ -1,16 +1,18 @@
 import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 
 import { SkillGlyph } from '@/components/planner/SkillGlyph';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { TreeSkill } from '@/lib/catalog/types';
+import type { BuildEditorHandle } from '@/hooks/useBuildEditor';
 import { t } from '@/lib/i18n';
-import type { BuildAction } from '@/lib/planner/buildActions';
+import { getSkillLevel } from '@/lib/planner/build';
 import { getCellOrigin, type GridMetrics } from '@/lib/planner/edgeRouting';
-import type { SkillState } from '@/lib/planner/prerequisites';
+import { getSkillState } from '@/lib/planner/prerequisites';
 import type { SkillNode } from '@/lib/planner/treeLayout';
+import { isSkillRequired } from '@/stores/buildEditor';
 
 const MAX_TILE_FONT_SCALE = 1.3;
 
@@ -25,24 +27,62 @@ export function getTileHeight(fontScale: number): number {
   return GLYPH_SIZE + Math.ceil(42 * Math.min(fontScale, MAX_TILE_FONT_SCALE));
 }
 
-export interface SkillHandlers {
-  onAction: (action: BuildAction) => unknown;
-  onSelect: (skill: TreeSkill) => void;
+interface LevelBadgeProps {
+  level: number;
+  maxLevel: number;
+  isLocked: boolean;
 }
 
-interface SkillTileProps extends SkillHandlers {
+const LevelBadge = memo(function LevelBadge({ level, maxLevel, isLocked }: LevelBadgeProps) {
+  const hasLevels = level > 0;
+  const color = hasLevels ? 'textInverse' : 'textMuted';
+  return (
+    <View
+      className={`-mt-3 flex-row items-center gap-0.5 rounded-full border px-1.5 py-px ${hasLevels ? 'border-text bg-text' : 'border-border bg-surface'}`}
+    >
+      {isLocked && <Icon name="lock-closed" size={9} color={color} />}
+      <Text variant="tab" color={color} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+        {level}/{maxLevel}
+      </Text>
+    </View>
+  );
+});
+
+interface TileLabelProps {
+  name: string;
+  cellWidth: number;
+  isLocked: boolean;
+}
+
+/** It is opaque, to hide the line that leaves the tile behind it. */
+const TileLabel = memo(function TileLabel({ name, cellWidth, isLocked }: TileLabelProps) {
+  return (
+    <Text
+      variant={cellWidth < MIN_WIDTH_OF_LARGE_LABEL ? 'tab' : 'smallLabel'}
+      color={isLocked ? 'textMuted' : 'text'}
+      numberOfLines={2}
+      adjustsFontSizeToFit
+      minimumFontScale={0.8}
+      maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+      className="bg-surface py-0.5 text-center"
+    >
+      {name}
+    </Text>
+  );
+});
+
+interface SkillTileProps {
+  editor: BuildEditorHandle;
   node: SkillNode;
   metrics: GridMetrics;
-  level: number;
-  state: SkillState;
-  isSelected: boolean;
-  /** True for an unmet prerequisite of the selected skill. */
-  isRequired: boolean;
 }
 
-export const SkillTile = memo(function SkillTile(props: SkillTileProps) {
-  const { node, metrics, level, state, isSelected, isRequired, onAction, onSelect } = props;
+export function SkillTile({ editor: { store, applyAction }, node, metrics }: SkillTileProps) {
   const { skill } = node;
+  const level = useStore(store, ({ build }) => getSkillLevel(build, skill.id));
+  const state = useStore(store, ({ tree, build }) => getSkillState(tree, build, skill));
+  const isSelected = useStore(store, ({ selectedSkill }) => selectedSkill === skill);
+  const isRequired = useStore(store, (editorState) => isSkillRequired(editorState, skill));
   const [isPressed, setIsPressed] = useState(false);
 
   const gesture = useMemo(() => {
@@ -51,19 +91,19 @@ export const SkillTile = memo(function SkillTile(props: SkillTileProps) {
       .runOnJS(true)
       .minDuration(LONG_PRESS_MS)
       .onBegin(() => setIsPressed(true))
-      .onStart(() => onAction({ type: 'removeLevel', skill }))
+      .onStart(() => applyAction({ type: 'removeLevel', skill }))
       .onFinalize(() => setIsPressed(false));
     const tap = Gesture.Tap()
       .withTestId(`skill-tap-${skill.id}`)
       .runOnJS(true)
       .maxDistance(MAX_TAP_DISTANCE)
-      .onStart(() => onAction({ type: 'addLevel', skill }));
+      .onStart(() => applyAction({ type: 'addLevel', skill }));
     return Gesture.Exclusive(longPress, tap);
-  }, [skill, onAction]);
+  }, [skill, applyAction]);
 
   const { x, y } = getCellOrigin(node, metrics);
-  const hasLevels = level > 0;
-  const badgeColor = hasLevels ? 'textInverse' : 'textMuted';
+  const isLocked = state === 'locked';
+  const selectSkill = () => store.getState().selectSkill(skill);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
@@ -79,8 +119,8 @@ export const SkillTile = memo(function SkillTile(props: SkillTileProps) {
         aria-selected={isSelected}
         // A screen reader's double tap only selects; the panel's buttons change the level.
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={() => onSelect(skill)}
-        onAccessibilityTap={() => onSelect(skill)}
+        onAccessibilityAction={selectSkill}
+        onAccessibilityTap={selectSkill}
         className="absolute items-center px-0.5"
         style={{ left: x, top: y, width: metrics.cellWidth, height: metrics.cellHeight }}
       >
@@ -97,27 +137,9 @@ export const SkillTile = memo(function SkillTile(props: SkillTileProps) {
             </View>
           )}
         </View>
-        <View
-          className={`-mt-3 flex-row items-center gap-0.5 rounded-full border px-1.5 py-px ${hasLevels ? 'border-text bg-text' : 'border-border bg-surface'}`}
-        >
-          {state === 'locked' && <Icon name="lock-closed" size={9} color={badgeColor} />}
-          <Text variant="tab" color={badgeColor} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
-            {level}/{skill.maxLevel}
-          </Text>
-        </View>
-        {/* The opaque label hides the line that leaves the tile behind it. */}
-        <Text
-          variant={metrics.cellWidth < MIN_WIDTH_OF_LARGE_LABEL ? 'tab' : 'smallLabel'}
-          color={state === 'locked' ? 'textMuted' : 'text'}
-          numberOfLines={2}
-          adjustsFontSizeToFit
-          minimumFontScale={0.8}
-          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
-          className="bg-surface py-0.5 text-center"
-        >
-          {skill.name}
-        </Text>
+        <LevelBadge level={level} maxLevel={skill.maxLevel} isLocked={isLocked} />
+        <TileLabel name={skill.name} cellWidth={metrics.cellWidth} isLocked={isLocked} />
       </View>
     </GestureDetector>
   );
-});
+}

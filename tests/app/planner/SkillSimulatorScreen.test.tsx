@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { SkillSimulatorScreen } from '@/app/planner/SkillSimulatorScreen';
 import { setLocale } from '@/lib/i18n';
+import * as edgeRouting from '@/lib/planner/edgeRouting';
 import { createShareCode } from '@/lib/planner/shareCode';
 import { listLocalSaves } from '@/lib/saves/localSaves';
 import { renderScreen } from '@/tests/support/renderScreen';
@@ -62,6 +63,28 @@ it('removes a level on long press', async () => {
   await performGesture('long-press', 'Bash');
 
   expect(screen.getByLabelText('Bash, level 0 of 10, available')).toBeOnTheScreen();
+});
+
+it('renders no unchanged tile again after a tap', async () => {
+  await openSimulator();
+  await performGesture('tap', 'Provoke');
+  // A tile computes its position in each render.
+  const getCellOrigin = jest.spyOn(edgeRouting, 'getCellOrigin');
+
+  await performGesture('tap', 'Bash');
+
+  const renderedSkillNames = getCellOrigin.mock.calls.map(([node]) => node.skill.name);
+  expect(renderedSkillNames.sort()).toEqual(['Bash', 'Provoke']);
+});
+
+it('lists the missing prerequisites again after an undo', async () => {
+  await openSimulator();
+  await performGesture('tap', 'Endure');
+  await press('Add prerequisites (5)');
+
+  await press('Undo');
+
+  expect(screen.getByText('Needs Provoke 5')).toBeOnTheScreen();
 });
 
 it('refuses a locked skill with a warning haptic and spends nothing', async () => {
