@@ -18,7 +18,10 @@ function createProject(platform, testMatch) {
     testMatch,
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/consoleGuard.ts',
+      '<rootDir>/tests/support/setup.ts',
+    ],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     transform: { '\\.(css|gz)$': '<rootDir>/tests/support/filePathTransformer.js' },
     transformIgnorePatterns: [

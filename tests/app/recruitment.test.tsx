@@ -7,7 +7,7 @@ import { useConnectionStore } from '@/stores/connection';
 import { buildAccount } from '@/tests/support/accounts';
 import { createErrorReply, installFakeApi, type FakeApi } from '@/tests/support/fakeApi';
 import { buildJoinRequest, buildRecruit } from '@/tests/support/recruits';
-import { renderScreen, TEST_USER_ID } from '@/tests/support/renderScreen';
+import { renderScreen, TEST_USER_ID, waitForPendingUpdates } from '@/tests/support/renderScreen';
 
 const DETAIL_OPTIONS = { isSignedIn: true, params: { recruitId: 'recruit-1' } };
 const OWN_RECRUIT = buildRecruit({ author: { id: TEST_USER_ID, nickname: 'Mirelle' } });
@@ -38,6 +38,8 @@ it('filters the list by the selected server and the chosen kind', async () => {
 it('disables "Request to join" while offline', async () => {
   renderScreen(RecruitDetailScreen, DETAIL_OPTIONS);
   await screen.findByText('Glast Heim tonight');
+  // The account, which tells of a ban, is requested once the recruit shows.
+  await waitForPendingUpdates();
 
   act(() => useConnectionStore.setState({ hasNetwork: false }));
 

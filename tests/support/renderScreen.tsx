@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -72,4 +72,9 @@ export function renderScreen(Component: ComponentType<any>, options: RenderOptio
     </GestureHandlerRootView>,
   );
   return { services, navigations, hasGoneBack: () => !navigationRef.canGoBack() };
+}
+
+/** Lets the effects and query notifications that are already scheduled run. */
+export async function waitForPendingUpdates(): Promise<void> {
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
 }

@@ -7,7 +7,7 @@ import { setLocale } from '@/lib/i18n';
 import * as edgeRouting from '@/lib/planner/edgeRouting';
 import { createShareCode } from '@/lib/planner/shareCode';
 import { listLocalSaves } from '@/lib/saves/localSaves';
-import { renderScreen } from '@/tests/support/renderScreen';
+import { renderScreen, waitForPendingUpdates } from '@/tests/support/renderScreen';
 import { storeBuild } from '@/tests/support/saves';
 import { createBuild, getSkill, getTree } from '@/tests/support/skillTrees';
 
@@ -24,6 +24,8 @@ beforeEach(() => jest.clearAllMocks());
 async function openSimulator(params?: object) {
   const result = renderScreen(SkillSimulatorScreen, { params });
   await screen.findByLabelText(/^Bash, /);
+  // The editor's effects, such as its discard guard, run in a task after its first commit.
+  await waitForPendingUpdates();
   return result;
 }
 

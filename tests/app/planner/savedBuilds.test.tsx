@@ -7,7 +7,7 @@ import { useSaveLifecycle } from '@/hooks/useSaves';
 import { listLocalSaves } from '@/lib/saves/localSaves';
 import { endSession, startSession } from '@/stores/session';
 import { installFakeApi, type FakeApi } from '@/tests/support/fakeApi';
-import { renderScreen, TEST_USER_ID } from '@/tests/support/renderScreen';
+import { renderScreen, TEST_USER_ID, waitForPendingUpdates } from '@/tests/support/renderScreen';
 import { storeBuild } from '@/tests/support/saves';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
@@ -136,10 +136,16 @@ describe('accounts', () => {
 });
 
 describe('Tools tab', () => {
+  async function waitForRecentSaves() {
+    await screen.findByText('Knight · 99/50 · 1 skill');
+    // The list reads the skill trees only once it is mounted.
+    await waitForPendingUpdates();
+  }
+
   it('opens each tool and saved list', async () => {
     await storeBuild();
     const { navigations } = renderScreen(ToolsScreen);
-    await screen.findByText('Knight · 99/50 · 1 skill');
+    await waitForRecentSaves();
     const routesByLabel = {
       'Skill simulator': 'SkillSimulator',
       'Saved builds': 'SavedBuilds',
@@ -157,8 +163,9 @@ describe('Tools tab', () => {
   it('opens a recent build', async () => {
     const { id } = await storeBuild();
     const { navigations } = renderScreen(ToolsScreen);
+    await waitForRecentSaves();
 
-    fireEvent.press(await screen.findByText('Knight · 99/50 · 1 skill'));
+    fireEvent.press(screen.getByText('Knight · 99/50 · 1 skill'));
 
     expect(navigations).toMatchObject([{ name: 'SkillSimulator', params: { buildId: id } }]);
   });
