@@ -18,11 +18,13 @@ import { Stepper } from '@/components/ui/Stepper';
 import type { ItemSummary } from '@/lib/catalog/types';
 import { t } from '@/lib/i18n';
 import { formatItemName } from '@/lib/market/listingText';
+import { splitRefine } from '@/lib/market/refine';
 import { MAX_REFINE } from '@/lib/market/searchFilters';
 import { formatSignedNumber } from '@/lib/numberFormat';
 import { useSelectedServer } from '@/stores/preferences';
 
 const isCard = ({ type, subtype }: ItemSummary) => type === 'Card' && subtype !== 'Enchant';
+const isRefinable = ({ type }: ItemSummary) => type === 'Weapon' || type === 'Armor';
 
 export function PriceCheckScreen({ navigation }: ScreenProps<'PriceCheck'>) {
   const server = useSelectedServer();
@@ -31,11 +33,12 @@ export function PriceCheckScreen({ navigation }: ScreenProps<'PriceCheck'>) {
   const [cards, setCards] = useState<ItemSummary[]>([]);
   const [openPicker, setOpenPicker] = useState<'item' | 'card'>();
   const closePicker = () => setOpenPicker(undefined);
-  const isEquipment = item?.type === 'Weapon' || item?.type === 'Armor';
+  const isEquipment = item !== undefined && isRefinable(item);
 
-  function selectItem(newItem: ItemSummary): void {
+  function selectItem(newItem: ItemSummary, query: string): void {
+    const { refine: typedRefine = 0 } = splitRefine(query);
     setItem(newItem);
-    setRefine(0);
+    setRefine(isRefinable(newItem) ? Math.min(typedRefine, MAX_REFINE) : 0);
     setCards([]);
   }
 

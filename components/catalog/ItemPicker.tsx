@@ -17,7 +17,8 @@ import { formatItemName } from '@/lib/market/listingText';
 interface ItemPickerProps {
   /** Limits the items on offer. */
   isEligible?: (item: ItemSummary) => boolean;
-  onSelect: (item: ItemSummary) => void;
+  /** `query` is the search text that found the item. */
+  onSelect: (item: ItemSummary, query: string) => void;
 }
 
 /** A search of the bundled items, as the content of a `Sheet` with `hasList`. */
@@ -42,7 +43,7 @@ export function ItemPicker({ isEligible, onSelect }: ItemPickerProps) {
                 leading={<ItemTile icon={item.icon} category={item.category} size={40} />}
                 title={formatItemName(item.name, item.slots)}
                 subtitle={formatItemKind(item)}
-                onPress={() => onSelect(item)}
+                onPress={() => onSelect(item, query)}
               />
             )}
             ListEmptyComponent={
@@ -73,9 +74,9 @@ export function ItemPickerSheet({ title, onClose, onSelect, isEligible }: ItemPi
     <Sheet hasList title={title} onClose={onClose}>
       <ItemPicker
         isEligible={isEligible}
-        onSelect={(item) => {
+        onSelect={(item, query) => {
           onClose();
-          onSelect(item);
+          onSelect(item, query);
         }}
       />
     </Sheet>

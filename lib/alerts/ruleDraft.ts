@@ -2,6 +2,7 @@
 
 import { isItemAlertType, type AlertConditions, type AlertType } from '@/lib/alerts/types';
 import type { GameServer } from '@/lib/gameServer';
+import { splitRefine } from '@/lib/market/refine';
 import { formatNumber } from '@/lib/numberFormat';
 import { parsePrice, type PriceError } from '@/lib/priceParser';
 import { countCharacters } from '@/lib/text';
@@ -45,8 +46,8 @@ export function selectItem(
   draft: RuleDraft,
   item: { itemId: number; name: string },
 ): Partial<RuleDraft> {
-  const refine = /^\s*(\+\d{1,2})/.exec(draft.keyword)?.[1];
-  const keyword = truncateKeyword(refine ? `${refine} ${item.name}` : item.name);
+  const { refine } = splitRefine(draft.keyword);
+  const keyword = truncateKeyword(refine === undefined ? item.name : `+${refine} ${item.name}`);
   return { keyword, itemId: item.itemId, isExactItem: true };
 }
 

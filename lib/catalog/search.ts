@@ -2,6 +2,7 @@
 
 import { getItemKind, ITEM_KINDS, type ItemKind } from '@/lib/catalog/itemKinds';
 import type { ItemCategory, ItemSummary, Monster } from '@/lib/catalog/types';
+import { splitRefine } from '@/lib/market/refine';
 import { normalizeText } from '@/lib/text';
 
 export interface ItemFilters {
@@ -23,8 +24,6 @@ const RANK_COUNT = 3;
 const NO_MATCH = Infinity;
 
 const SLOTS_PATTERN = /\[(\d)\]?$/;
-// Only at the start, since "STR+1" is a name.
-const REFINE_PATTERN = /^\s*\+\d{1,2}/;
 
 function rankKey(searchKey: string, keyword: string): number {
   const index = searchKey.indexOf(keyword);
@@ -55,7 +54,7 @@ export function searchItems(
   query: string,
   { category, kind }: ItemFilters = {},
 ): ItemSummary[] {
-  const text = normalizeText(query.normalize('NFKC').replace(REFINE_PATTERN, ''));
+  const text = normalizeText(splitRefine(query).name);
   if (!text && !category && !kind) return [...items];
   const slotsMatch = SLOTS_PATTERN.exec(text);
   const slots = slotsMatch ? Number(slotsMatch[1]) : undefined;

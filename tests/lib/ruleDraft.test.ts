@@ -31,8 +31,11 @@ it('shortens a prefilled name to a valid keyword', () => {
   expect(createDraft({ keyword: '가'.repeat(60) }, 'RO').keyword).toBe('가'.repeat(40));
 });
 
-it('keeps a typed refine when a suggestion is chosen', () => {
-  const changes = selectItem({ ...DRAFT, keyword: '+7 kat' }, { itemId: 1116, name: 'Katana' });
+it.each(['+7 kat', '＋７ ｋａｔ'])(
+  'keeps the refine of %j when a suggestion is chosen',
+  (keyword) => {
+    const changes = selectItem({ ...DRAFT, keyword }, { itemId: 1116, name: 'Katana' });
 
-  expect(changes).toEqual({ keyword: '+7 Katana', itemId: 1116, isExactItem: true });
-});
+    expect(changes).toEqual({ keyword: '+7 Katana', itemId: 1116, isExactItem: true });
+  },
+);
