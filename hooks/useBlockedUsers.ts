@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useAccountScope } from '@/hooks/useAccountScope';
-import { useCommunityMutation } from '@/hooks/useCommunityMutation';
+import { useDoubleTapSafeMutation } from '@/hooks/useCommunityMutation';
 import { useApi } from '@/hooks/useServices';
 import { unwrapResponse, type Schemas } from '@/lib/api/client';
 import { CURSOR_PAGING, type Page } from '@/lib/api/paging';
@@ -25,7 +25,7 @@ export function useBlockedUsers(): UseInfiniteQueryResult<InfiniteData<Page<Sche
 
 export function useUnblockUser(): UseMutationResult<unknown, Error, string> {
   const api = useApi();
-  return useCommunityMutation((id) =>
+  return useDoubleTapSafeMutation((id) =>
     unwrapResponse(api.DELETE('/blocks/{id}', { params: { path: { id } } })),
   );
 }

@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { useAccountScope } from '@/hooks/useAccountScope';
-import { useCommunityMutation } from '@/hooks/useCommunityMutation';
+import { useCommunityMutation, useDoubleTapSafeMutation } from '@/hooks/useCommunityMutation';
 import { useApi } from '@/hooks/useServices';
 import { unwrapResponse, type Schemas } from '@/lib/api/client';
 import { CURSOR_PAGING, type Page } from '@/lib/api/paging';
@@ -49,7 +49,7 @@ export function useModerationActions() {
 
 export function useSetContentState({ type: targetType, id: targetId }: ContentTarget) {
   const api = useApi();
-  return useCommunityMutation((state: Schemas['ContentState']) =>
+  return useDoubleTapSafeMutation((state: Schemas['ContentState']) =>
     unwrapResponse(
       api.PATCH('/moderation/content/{targetType}/{targetId}', {
         params: { path: { targetType, targetId } },
@@ -61,7 +61,7 @@ export function useSetContentState({ type: targetType, id: targetId }: ContentTa
 
 export function useDismissCase() {
   const api = useApi();
-  return useCommunityMutation((caseId: string) =>
+  return useDoubleTapSafeMutation((caseId: string) =>
     unwrapResponse(
       api.POST('/moderation/reports/{caseId}/dismissal', { params: { path: { caseId } } }),
     ),
@@ -79,7 +79,7 @@ export function useImposeBan(userId: string) {
 
 export function useRevokeBan() {
   const api = useApi();
-  return useCommunityMutation((userId: string) =>
+  return useDoubleTapSafeMutation((userId: string) =>
     unwrapResponse(api.DELETE('/moderation/bans/{userId}', { params: { path: { userId } } })),
   );
 }

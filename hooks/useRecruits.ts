@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useAccountScope } from '@/hooks/useAccountScope';
-import { useCommunityMutation } from '@/hooks/useCommunityMutation';
+import { useCommunityMutation, useDoubleTapSafeMutation } from '@/hooks/useCommunityMutation';
 import { useApi } from '@/hooks/useServices';
 import { useSignal } from '@/hooks/useSignals';
 import { unwrapResponse, type Schemas } from '@/lib/api/client';
@@ -85,7 +85,7 @@ export function useLiveRecruits(): void {
 
 export function useCreateRecruit(): UseMutationResult<Recruit, Error, Schemas['RecruitCreate']> {
   const api = useApi();
-  return useCommunityMutation((body) => unwrapResponse(api.POST('/recruits', { body })));
+  return useDoubleTapSafeMutation((body) => unwrapResponse(api.POST('/recruits', { body })));
 }
 
 export function useCloseRecruit(): UseMutationResult<Recruit, Error, string> {
@@ -102,7 +102,7 @@ export function useCloseRecruit(): UseMutationResult<Recruit, Error, string> {
 
 export function useRequestToJoin(recruitId: string): UseMutationResult<JoinRequest, Error, string> {
   const api = useApi();
-  return useCommunityMutation((characterName) =>
+  return useDoubleTapSafeMutation((characterName) =>
     unwrapResponse(
       api.POST('/recruits/{recruitId}/join-requests', {
         params: { path: { recruitId } },
@@ -116,7 +116,7 @@ export function useAnswerJoinRequest(
   joinRequestId: string,
 ): UseMutationResult<JoinRequest, Error, Schemas['JoinRequestAnswer']['state']> {
   const api = useApi();
-  return useCommunityMutation((state) =>
+  return useDoubleTapSafeMutation((state) =>
     unwrapResponse(
       api.PATCH('/join-requests/{joinRequestId}', {
         params: { path: { joinRequestId } },
