@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { t } from '@/lib/i18n';
-import { requestConfirmation } from '@/stores/confirmation';
+import { answerConfirmation, requestConfirmation } from '@/stores/confirmation';
 
 export function confirmDiscard(): Promise<boolean> {
   return requestConfirmation({
@@ -18,11 +18,24 @@ export function confirmDiscard(): Promise<boolean> {
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
+  const isAsking = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const shouldLeave = isLeavingAllowed.current || (await confirmDiscard());
+    if (isLeavingAllowed.current) return navigation.dispatch(data.action);
+    if (isAsking.current) return;
+    isAsking.current = true;
+    const shouldLeave = await confirmDiscard();
+    isAsking.current = false;
     if (shouldLeave) navigation.dispatch(data.action);
   });
+
+  // A save that was under way can close the form while the question shows.
+  useEffect(
+    () => () => {
+      if (isAsking.current) answerConfirmation(false);
+    },
+    [],
+  );
 
   return () => {
     isLeavingAllowed.current = true;

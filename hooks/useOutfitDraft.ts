@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSaveActions } from '@/hooks/useSaves';
@@ -20,7 +20,7 @@ import {
   type CostumeItem,
 } from '@/lib/outfits/equipment';
 import type { Outfit } from '@/lib/saves/saveKinds';
-import { showToast } from '@/stores/toast';
+import { hideToast, showToast, useToastStore, type Toast } from '@/stores/toast';
 
 interface OutfitDraft {
   /** The name of the open save, if there is one. */
@@ -42,6 +42,15 @@ export function useOutfitDraft(items: CostumeItem[], initialSave: Outfit | null)
   const [appearance, setAppearance] = useState(savedAppearance);
   useDiscardGuard(!isSameAppearance(appearance, savedAppearance));
 
+  // Undo can do nothing once the editor has closed.
+  const undoToast = useRef<Toast>(null);
+  useEffect(
+    () => () => {
+      if (useToastStore.getState().toast === undoToast.current) hideToast();
+    },
+    [],
+  );
+
   const { slots } = appearance;
   const findItems = (itemIds: number[]) =>
     itemIds.flatMap((itemId) => items.find(({ id }) => id === itemId) ?? []);
@@ -53,7 +62,9 @@ export function useOutfitDraft(items: CostumeItem[], initialSave: Outfit | null)
   }
 
   function showUndoToast(message: string): void {
-    showToast({ message, action: { label: t('common.undo'), onPress: () => setSlots(slots) } });
+    const action = { label: t('common.undo'), onPress: () => setSlots(slots) };
+    undoToast.current = { message, action };
+    showToast(undoToast.current);
   }
 
   function toggleItem(item: CostumeItem): void {

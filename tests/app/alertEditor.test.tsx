@@ -6,7 +6,7 @@ import { usePushPermissionStore } from '@/stores/pushPermission';
 import { endSession } from '@/stores/session';
 import { buildRule, createPushGateway } from '@/tests/support/alerts';
 import { createErrorReply, installFakeApi, type FakeApi } from '@/tests/support/fakeApi';
-import { renderScreen } from '@/tests/support/renderScreen';
+import { renderScreen, waitForPendingUpdates } from '@/tests/support/renderScreen';
 
 const PORING_CARD = { itemId: 4001, name: 'Poring Card', icon: 'card', category: 'card', slots: 0 };
 
@@ -52,6 +52,22 @@ it('saves a suggested item with a typed price and a discount', async () => {
     minRefine: null,
     minDiscountPercent: 5,
   });
+});
+
+it('withdraws the discard question when a slow save succeeds', async () => {
+  let sendReply: (rule: object) => void;
+  api.routes['POST /alert-rules'] = () => new Promise((resolve) => (sendReply = resolve));
+  renderEditor({ type: 'party' });
+  fireEvent.changeText(screen.getByLabelText('Keyword'), 'Sphinx');
+  await pressButton('Save alert');
+  await pressButton('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+
+  await act(async () => sendReply(buildRule()));
+
+  await screen.findByText('Alert saved');
+  await waitForPendingUpdates();
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
 });
 
 it('asks for notification permission on the first save', async () => {

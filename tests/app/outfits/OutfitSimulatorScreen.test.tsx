@@ -105,6 +105,16 @@ it('restores a clashing item on Undo', async () => {
   expect(screen.getByRole('tab', { name: 'Lower: Pipe' })).toBeOnTheScreen();
 });
 
+it('withdraws Undo when the simulator closes', async () => {
+  await renderSavedOutfit();
+  pressButton('Clear');
+  pressButton('Back');
+
+  await act(async () => pressButton('Discard'));
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 it('saves a guest outfit while the server is unreachable', async () => {
   api.isUnreachable = true;
   renderScreen(OutfitSimulatorScreen);
