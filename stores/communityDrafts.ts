@@ -4,7 +4,6 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import type { PostForm } from '@/lib/community/postForm';
-import type { Board } from '@/lib/community/types';
 import { createPersistOptions } from '@/stores/persistence';
 import { sessionEndEmitter, useUserId } from '@/stores/session';
 
@@ -16,9 +15,9 @@ export interface CommentDraft {
   idempotencyKey: string;
 }
 
-interface AccountDrafts {
-  /** By the board from which Compose was opened. */
-  posts: Partial<Record<Board, PostDraft>>;
+export interface AccountDrafts {
+  /** By the board from which Compose was opened, or by the key that `usePostDraft` gives a report. */
+  posts: Partial<Record<string, PostDraft>>;
   commentsByPostId: Partial<Record<string, CommentDraft>>;
   hasAcceptedRules: boolean;
 }

@@ -108,6 +108,42 @@ it('retries with the same idempotency key', async () => {
   expect(secondAttempt.idempotencyKey).toBe(firstAttempt.idempotencyKey);
 });
 
+describe('a report of a named character', () => {
+  async function openReport(suspectName?: string) {
+    const params = { board: 'scam', server: 'RO', suspectName };
+    renderScreen(ComposeScreen, { isSignedIn: true, params });
+    await screen.findByLabelText('Title');
+  }
+
+  async function leaveDraft(suspectName: string) {
+    await openReport(suspectName);
+    fireEvent.changeText(screen.getByLabelText('Title'), `About ${suspectName}`);
+    screen.unmount();
+  }
+
+  it('does not continue a draft about someone else', async () => {
+    await leaveDraft('Lil0rc');
+
+    await openReport('Kestrel');
+
+    expect(screen.getByLabelText('Character name')).toHaveDisplayValue('Kestrel');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+  });
+
+  it.each([
+    ['Lil0rc', 'About Lil0rc'],
+    ['Kestrel', 'About Kestrel'],
+    [undefined, 'About Lil0rc'],
+  ])('keeps two drafts, and continues for %s the one titled %j', async (suspectName, title) => {
+    await leaveDraft('Lil0rc');
+    await leaveDraft('Kestrel');
+
+    await openReport(suspectName);
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue(title);
+  });
+});
+
 it("does not show one account's draft to another", async () => {
   await openCompose();
   fireEvent.changeText(screen.getByLabelText('Title'), 'Private');
