@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Fragment } from 'react';
 
 import { DatabaseScreen } from '@/app/catalog/DatabaseScreen';
 import { AlertsScreen } from '@/app/alerts/AlertsScreen';
@@ -6,6 +7,7 @@ import { CommunityScreen } from '@/app/community/CommunityScreen';
 import { MarketScreen } from '@/app/market/MarketScreen';
 import { ToolsScreen } from '@/app/planner/ToolsScreen';
 import { TabBar } from '@/components/navigation/TabBar';
+import { useLocale } from '@/hooks/useLocale';
 
 export type HomeTabParamList = {
   Market: undefined;
@@ -18,8 +20,13 @@ export type HomeTabParamList = {
 const Tab = createBottomTabNavigator<HomeTabParamList>();
 
 export function HomeTabs() {
+  const locale = useLocale();
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar key={locale} {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Fragment key={locale}>{children}</Fragment>}
+    >
       <Tab.Screen name="Market" component={MarketScreen} />
       <Tab.Screen name="Alerts" component={AlertsScreen} />
       <Tab.Screen name="Database" component={DatabaseScreen} />

@@ -106,7 +106,8 @@ export function RootNavigator({ ignoresLaunchLink, children }: RootNavigatorProp
         // `t` is not reactive, so a change of language mounts each screen's content again.
         screenLayout={({ children: screen }) => <Fragment key={locale}>{screen}</Fragment>}
       >
-        <Stack.Screen name="Home" component={HomeTabs} />
+        {/* Home mounts each tab again itself, which keeps the selected one. */}
+        <Stack.Screen name="Home" component={HomeTabs} layout={({ children: tabs }) => tabs} />
         {accountScreens}
         {alertsScreens}
         {catalogScreens}

@@ -116,3 +116,15 @@ test('choosing Korean translates the app and reaches the account', async ({ page
   await expect(page.getByRole('heading', { name: '계정' })).toBeVisible();
   await expect.poll(async () => (await user.api.GET('/me')).data?.locale).toBe('ko');
 });
+
+test('a change of language keeps the selected tab', async ({ page }) => {
+  await page.goto('/tools');
+  await page.getByRole('button', { name: 'Account' }).click();
+  await page.getByRole('button', { name: 'Language' }).click();
+
+  await page.getByRole('radio', { name: '한국어' }).click();
+  await page.getByRole('button', { name: '뒤로' }).click();
+
+  await expect(page.getByRole('tab', { name: '도구', selected: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '도구' })).toBeVisible();
+});
