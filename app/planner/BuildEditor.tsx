@@ -9,6 +9,7 @@ import { JobSheet } from '@/components/planner/JobSheet';
 import { LevelSheet } from '@/components/planner/LevelSheet';
 import { PointCounters } from '@/components/planner/PointCounters';
 import { SkillTreeView } from '@/components/planner/SkillTreeView';
+import { useIsCompact } from '@/components/planner/useIsCompact';
 import { SaveNameSheet } from '@/components/saves/SaveNameSheet';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -53,6 +54,7 @@ export function BuildEditor({ trees, initialDraft }: BuildEditorProps) {
     store,
     useShallow(selectFrame),
   );
+  const isCompact = useIsCompact();
   const { shareSheet } = useServices();
   const { putSave } = useSaveActions('skillBuild');
   const [openSheet, setOpenSheet] = useState<'job' | 'levels' | 'import' | 'name' | null>(null);
@@ -60,6 +62,7 @@ export function BuildEditor({ trees, initialDraft }: BuildEditorProps) {
   useDiscardGuard(hasChanges);
 
   const job = formatJobName(tree.name);
+  const levels = t('planner.levels.chip', { base: baseLevel, job: jobLevel });
   // True until the save is replaced, when part of it broke the current tree's rules.
   const wasRepaired =
     save === initialDraft.save && save !== null && hasUnsavedChanges(initialDraft);
@@ -106,7 +109,8 @@ export function BuildEditor({ trees, initialDraft }: BuildEditorProps) {
               onPress={() => setOpenSheet('job')}
             />
             <Chip
-              label={t('planner.levels.chip', { base: baseLevel, job: jobLevel })}
+              label={isCompact ? `${baseLevel}/${jobLevel}` : levels}
+              accessibilityLabel={levels}
               onPress={() => setOpenSheet('levels')}
             />
             <Chip

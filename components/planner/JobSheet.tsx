@@ -20,12 +20,13 @@ export function JobSheet({ trees, selectedTree, onSelect, onClose }: JobSheetPro
 
   function renderJob(tree: SkillTree) {
     const isSelected = tree.id === selectedTree.id;
+    const name = formatJobName(tree.name);
     return (
       <Touchable
         key={tree.id}
         role="radio"
         aria-checked={isSelected}
-        aria-label={formatJobName(tree.name)}
+        aria-label={name}
         onPress={() => {
           onClose();
           if (!isSelected) onSelect(tree);
@@ -33,8 +34,15 @@ export function JobSheet({ trees, selectedTree, onSelect, onClose }: JobSheetPro
         className={`w-1/4 items-center gap-1 rounded-card border-[1.5px] py-2 ${isSelected ? 'border-accent bg-selected' : 'border-transparent'}`}
       >
         <JobTile tree={tree} />
-        <Text variant="smallLabel" numberOfLines={2} className="text-center">
-          {formatJobName(tree.name)}
+        {/* A single word shrinks to fit, where a second line would split it. */}
+        <Text
+          variant="smallLabel"
+          numberOfLines={name.includes(' ') ? 2 : 1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.6}
+          className="text-center"
+        >
+          {name}
         </Text>
       </Touchable>
     );

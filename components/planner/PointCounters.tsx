@@ -18,11 +18,17 @@ const PointCounter = memo(function PointCounter(props: PointPool & { isOnlyPool:
       aria-label={t('planner.counter', { job, used: usedPoints, total: totalPoints })}
       className="flex-1 justify-end gap-1"
     >
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-1.5">
-        <Text variant="label" numberOfLines={1}>
+      <View className="flex-row items-baseline justify-between gap-x-1.5">
+        <Text
+          variant="label"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+          className="shrink"
+        >
           {isOnlyPool ? t('planner.skillPoints') : job}
         </Text>
-        <Text variant="label" color="textMuted">
+        <Text variant="label" color="textMuted" className="shrink-0">
           <Text variant="title">{usedPoints}</Text> / {totalPoints}
         </Text>
       </View>

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, type Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
@@ -52,13 +52,14 @@ interface SkillGridProps {
   tree: SkillTree;
   tier: number;
   title?: string;
+  selectedTileRef: Ref<View>;
 }
 
 /**
  * One class tier's skills, with a line to each from its prerequisites in that tier. Each tile and
  * line subscribes to its own state, so a tap does not render the grid.
  */
-export function SkillGrid({ editor, tree, tier, title }: SkillGridProps) {
+export function SkillGrid({ editor, tree, tier, title, selectedTileRef }: SkillGridProps) {
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = width - HORIZONTAL_INSET;
 
@@ -93,7 +94,13 @@ export function SkillGrid({ editor, tree, tier, title }: SkillGridProps) {
           ))}
         </Svg>
         {nodes.map((node) => (
-          <SkillTile key={node.skill.id} editor={editor} node={node} metrics={metrics} />
+          <SkillTile
+            key={node.skill.id}
+            editor={editor}
+            node={node}
+            metrics={metrics}
+            selectedTileRef={selectedTileRef}
+          />
         ))}
       </View>
     </View>

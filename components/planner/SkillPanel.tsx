@@ -1,7 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SkillGlyph } from '@/components/planner/SkillGlyph';
+import { useIsCompact } from '@/components/planner/useIsCompact';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -15,8 +16,6 @@ import { getSkillLevel } from '@/lib/planner/build';
 import { formatRefusal, formatRequirements } from '@/lib/planner/messages';
 import { countRequiredPoints, getSkillState } from '@/lib/planner/prerequisites';
 import type { BuildEditorState, BuildEditorStore } from '@/stores/buildEditor';
-
-const MIN_FULL_PANEL_WIDTH = 350;
 
 interface PanelPartProps {
   editor: BuildEditorHandle;
@@ -32,7 +31,7 @@ function SkillSummary({ editor: { store }, isCompact }: PanelPartProps) {
   if (!skill || !state) return null;
   return (
     <>
-      <SkillGlyph icon={skill.icon} state={state} size={isCompact ? 36 : 48} />
+      {!isCompact && <SkillGlyph icon={skill.icon} state={state} size={48} />}
       <View className="flex-1">
         <Text role="heading" variant="heading">
           {skill.name}
@@ -102,7 +101,7 @@ function LevelButtons({ editor: { store, applyAction }, isCompact }: PanelPartPr
   );
 }
 
-function PrerequisitesButtonOrBadge({ editor }: { editor: BuildEditorHandle }) {
+function PrerequisitesButtonOrBadge({ editor, isCompact }: PanelPartProps) {
   const { store, applyAction } = editor;
   const lockedSkill = useStore(store, (state) => selectIsLocked(state) && state.selectedSkill);
   const cost = useStore(store, (state) =>
@@ -121,7 +120,10 @@ function PrerequisitesButtonOrBadge({ editor }: { editor: BuildEditorHandle }) {
       />
     );
   }
-  if (isQuest) return <Badge tone="warning" icon="star" label={t('planner.questSkill')} />;
+  if (isQuest) {
+    const icon = isCompact ? undefined : 'star';
+    return <Badge tone="warning" icon={icon} label={t('planner.questSkill')} />;
+  }
   return <Badge tone="muted" label={t('planner.maxLevel', { level: maxLevel })} />;
 }
 
@@ -130,9 +132,8 @@ function PrerequisitesButtonOrBadge({ editor }: { editor: BuildEditorHandle }) {
  * subscribes to what it shows, so a tap does not render this frame.
  */
 export function SkillPanel({ editor }: { editor: BuildEditorHandle }) {
-  const { width, fontScale } = useWindowDimensions();
   // On a narrow screen the panel would cover the grid, so it drops what the state does not need.
-  const isCompact = width / fontScale < MIN_FULL_PANEL_WIDTH;
+  const isCompact = useIsCompact();
   return (
     <View
       role="region"
@@ -156,7 +157,7 @@ export function SkillPanel({ editor }: { editor: BuildEditorHandle }) {
       <View className="flex-row items-center gap-3">
         <LevelButtons editor={editor} isCompact={isCompact} />
         <View className="flex-1 flex-row justify-end">
-          <PrerequisitesButtonOrBadge editor={editor} />
+          <PrerequisitesButtonOrBadge editor={editor} isCompact={isCompact} />
         </View>
       </View>
     </View>

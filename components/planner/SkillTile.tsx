@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo, useState, type Ref } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -75,9 +75,12 @@ interface SkillTileProps {
   editor: BuildEditorHandle;
   node: SkillNode;
   metrics: GridMetrics;
+  /** Holds this tile's view while it is selected. */
+  selectedTileRef: Ref<View>;
 }
 
-export function SkillTile({ editor: { store, applyAction }, node, metrics }: SkillTileProps) {
+export function SkillTile({ editor, node, metrics, selectedTileRef }: SkillTileProps) {
+  const { store, applyAction } = editor;
   const { skill } = node;
   const level = useStore(store, ({ build }) => getSkillLevel(build, skill.id));
   const state = useStore(store, ({ tree, build }) => getSkillState(tree, build, skill));
@@ -107,6 +110,7 @@ export function SkillTile({ editor: { store, applyAction }, node, metrics }: Ski
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
+        ref={isSelected ? selectedTileRef : undefined}
         accessible
         collapsable={false}
         role="button"

@@ -43,6 +43,25 @@ test('acceptance check 8: Skill points', async ({ page }) => {
   await expect(page.getByRole('alert')).toContainText('You are 1 point short for Endure.');
 });
 
+test('a tapped skill stays in view above its panel on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/skill-simulator');
+  await selectJob(page, 'Knight');
+
+  await tapSkill(page, 'Brandish Spear');
+
+  await expect(page.getByRole('region', { name: 'Selected skill' })).toBeVisible();
+  await expect(getSkillTile(page, 'Brandish Spear')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('Import is in view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await page.goto('/skill-simulator');
+
+  await expect(getButton(page, 'Import')).toBeInViewport({ ratio: 0.75 });
+});
+
 test("a guest's Knight build appears on a second device after sign-in on both", async ({
   page,
   openDevice,
