@@ -12,10 +12,15 @@ from pydantic import (
     IPvAnyNetwork,
     SecretStr,
     UrlConstraints,
+    field_validator,
+    model_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 SourceFormat = Literal["item_deal", "fluxcp"]
+
+# Stored hashes and files depend on the exact values of these.
+_UNTRIMMED_FIELDS = ("secret_key", "upload_directory")
 
 
 def _split_commas(value: str | list[str]) -> list[str]:
@@ -32,6 +37,17 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+
+    @model_validator(mode="before")
+    @classmethod
+    def trim_values(cls, values: dict[str, object]) -> dict[str, object]:
+        """Remove the whitespace that environment files and mounted secrets leave around a value."""
+        trimmed = {
+            name: value.strip()
+            for name, value in values.items()
+            if isinstance(value, str) and name not in _UNTRIMMED_FIELDS
+        }
+        return {name: value for name, value in (values | trimmed).items() if value != ""}
 
 
 class Settings(DatabaseSettings):
@@ -59,3 +75,9 @@ class Settings(DatabaseSettings):
     crawl_poll_interval_seconds: float = Field(default=60, ge=0, le=600)
     crawl_max_pages_per_keyword: int = Field(default=5, ge=1)
     crawl_seed_keywords: CommaSeparatedList = Field(default_factory=list)
+
+    @field_validator("cors_origins")
+    @classmethod
+    def remove_trailing_slashes(cls, origins: list[str]) -> list[str]:
+        """An address bar shows a trailing slash, which an Origin header never has."""
+        return [origin.rstrip("/") for origin in origins]
