@@ -24,12 +24,16 @@ from stallwatch.crawler.sources import SourceSettingsError, validate_source_sett
 from stallwatch.database import DatabaseConnectionError, create_engine, create_session_factory
 from stallwatch.garbage_collection import tune_garbage_collector
 from stallwatch.log_config import configure_logging
-from stallwatch.migration import SchemaVersionError, require_current_schema, upgrade_schema
+from stallwatch.migration import (
+    MIGRATION_HINT,
+    SchemaVersionError,
+    require_current_schema,
+    upgrade_schema,
+)
 from stallwatch.settings import DatabaseSettings, Settings
 from stallwatch.worker import run_worker
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
-MIGRATION_HINT = "Run `stallwatch migrate`."
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.add_typer(account_commands.cli)
@@ -146,7 +150,7 @@ def run_command(arguments: list[str]) -> None:
     except DatabaseConnectionError as error:
         _exit_with_message(f"Cannot connect to DATABASE_URL: {error}")
     except SchemaVersionError as error:
-        _exit_with_message(f"{error} {MIGRATION_HINT}")
+        _exit_with_message(str(error))
     except DBAPIError as error:
         if getattr(error.orig, "sqlstate", None) == asyncpg.UndefinedTableError.sqlstate:
             _exit_with_message(f"The database lacks a table. {MIGRATION_HINT}")

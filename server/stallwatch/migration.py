@@ -14,6 +14,7 @@ from stallwatch.database import Base
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 MIGRATIONS_DIRECTORY = PACKAGE_DIRECTORY.parent / "migrations"
+MIGRATION_HINT = "Run `stallwatch migrate`."
 
 
 class SchemaVersionError(Exception):
@@ -35,6 +36,7 @@ async def upgrade_schema(engine: AsyncEngine) -> None:
 
 
 def _upgrade_to_head(connection: Connection) -> None:
+    _require_known_revision(_get_current_revision(connection))
     config = Config(attributes={"connection": connection})
     config.set_main_option("script_location", str(MIGRATIONS_DIRECTORY))
     command.upgrade(config, "head")
@@ -43,11 +45,21 @@ def _upgrade_to_head(connection: Connection) -> None:
 async def require_current_schema(engine: AsyncEngine) -> None:
     async with engine.connect() as connection:
         revision = await connection.run_sync(_get_current_revision)
+    _require_known_revision(revision)
     head_revision = ScriptDirectory(MIGRATIONS_DIRECTORY).get_current_head()
     if revision != head_revision:
         raise SchemaVersionError(
             f"The database's schema revision is {revision or 'missing'}, and this version needs "
-            f"{head_revision}."
+            f"{head_revision}. {MIGRATION_HINT}"
+        )
+
+
+def _require_known_revision(revision: str | None) -> None:
+    scripts = ScriptDirectory(MIGRATIONS_DIRECTORY).walk_revisions()
+    if revision is not None and revision not in {script.revision for script in scripts}:
+        raise SchemaVersionError(
+            f"The database's schema revision {revision} is unknown to this version. "
+            "Install the version that migrated the database."
         )
 
 

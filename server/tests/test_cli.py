@@ -2,10 +2,12 @@ import asyncio
 import socket
 
 import pytest
+from sqlalchemy import text
 
 from benchmarks.harness import find_unused_port
 from dev.databases import create_temporary_database
-from stallwatch.cli import run_command
+from stallwatch.cli import migrate_database, run_command
+from stallwatch.database import open_database
 from tests.faults.processes import build_environment
 
 
@@ -73,6 +75,18 @@ async def test_reports_unmigrated_schema(run_failing_command, command):
         line = await run_failing_command(command, DATABASE_URL=database_url)
 
     assert line.endswith("Run `stallwatch migrate`.")
+
+
+@pytest.mark.parametrize("command", ["migrate", "serve --port {port}", "worker"])
+async def test_reports_schema_of_newer_version(run_failing_command, command):
+    async with create_temporary_database("test") as database_url:
+        await migrate_database(database_url)
+        async with open_database(database_url) as sessions, sessions.begin() as session:
+            await session.execute(text("UPDATE alembic_version SET version_num = 'future'"))
+
+        line = await run_failing_command(command, DATABASE_URL=database_url)
+
+    assert line.endswith("Install the version that migrated the database.")
 
 
 async def test_reports_used_port(run_failing_command):
