@@ -16,5 +16,7 @@ async def delete_account_data(session: AsyncSession, *, user: User, settings: Se
     # The lock waits for the user's uploads in flight, and rereads a ban that was set just now.
     if not await session.get(User, user.id, with_for_update=True, populate_existing=True):
         raise UnauthorizedError("The account is already deleted")
+    # A recruit that the user posted before the lock was not visible to the first call.
+    await remove_user_from_recruits(session, user_id=user.id)
     await delete_user_images(session, user_id=user.id, upload_directory=settings.upload_directory)
     await delete_user(session, user=user, settings=settings)

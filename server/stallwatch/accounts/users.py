@@ -60,6 +60,7 @@ async def get_or_create_user(
 
 
 async def update_user(session: AsyncSession, *, user: User, changes: AccountUpdate) -> User:
+    await lock_account(session, user_id=user.id)
     await enforce_rate_limit(session, ACCOUNT_UPDATES, subject=user.id)
     if changes.nickname is not None:
         await _change_nickname(session, user=user, nickname=changes.nickname)

@@ -4,8 +4,9 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import text
 
+from stallwatch.account_deletion.service import delete_account_data
 from stallwatch.accounts.models import Block, Locale
-from stallwatch.accounts.users import get_or_create_user
+from stallwatch.accounts.users import get_or_create_user, lock_account
 from stallwatch.clock import get_current_time
 from stallwatch.community import comments
 from stallwatch.community.schemas import CommentCreate
@@ -147,6 +148,30 @@ async def test_comment_racing_deletion_does_not_deadlock(engine, session, user, 
     await session.commit()
 
     assert (await deletion).status_code == 204
+
+
+async def test_recruit_racing_deletion_keeps_no_contact_name(engine, session, user, member):
+    await lock_account(session, user_id=user.id)
+    deletion = asyncio.create_task(member.delete("/me"))
+    await wait_until_blocked(engine)
+
+    await create_recruit(session, user, contact_name="Mirelle")
+    await deletion
+
+    assert await find_tables_containing(session, "mirelle") == set()
+
+
+@pytest.mark.parametrize("changes", [{"locale": "ko"}, {"nickname": "Kestrel"}])
+async def test_account_update_racing_deletion_is_unauthorized(
+    engine, session, settings, user, member, changes
+):
+    await delete_account_data(session, user=user, settings=settings)
+    update = asyncio.create_task(member.patch("/me", json=changes))
+    await wait_until_blocked(engine)
+
+    await session.commit()
+
+    assert (await update).status_code == 401
 
 
 async def test_concurrent_deletions_succeed_once(member):
