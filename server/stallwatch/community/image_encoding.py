@@ -66,7 +66,7 @@ def _decode_image(source: BinaryIO) -> Image.Image:
         raise ImageFormatError("file is not a JPEG, PNG or WebP image") from error
     except (OSError, SyntaxError, ValueError, struct.error) as error:
         raise ImageCorruptError("file is a truncated or corrupt image") from error
-    image.thumbnail((max_edge, max_edge))
+    image = _downscale_image(image, max_edge)
     image.info.clear()
     return image if transposition is None else image.transpose(transposition)
 
@@ -85,6 +85,9 @@ def _convert_to_srgb(image: Image.Image) -> Image.Image:
         image = image.point(lambda sample: sample / 256)
     mode = "RGBA" if image.has_transparency_data else "RGB"
     if icc_profile := image.info.get("icc_profile"):
+        if image.mode in ("P", "RGB"):
+            # The profile's transform reads no palette, and drops a PNG's transparent color.
+            image = image.convert(mode)
         # Like image viewers, treat the pixels as sRGB when their profile is unusable.
         with suppress(ImageCms.PyCMSError):
             image = (
@@ -96,9 +99,14 @@ def _convert_to_srgb(image: Image.Image) -> Image.Image:
     return image.convert(mode)
 
 
+def _downscale_image(image: Image.Image, max_edge: int) -> Image.Image:
+    # `Image.thumbnail` rounds the short edge of a thin image to 0, which cannot be encoded.
+    scale = min(1, max_edge / max(image.size))
+    width, height = (max(1, round(edge * scale)) for edge in image.size)
+    return image.resize((width, height), reducing_gap=2)
+
+
 def _encode_webp(image: Image.Image, max_edge: int) -> bytes:
-    resized = image.copy()
-    resized.thumbnail((max_edge, max_edge))
     output = BytesIO()
-    resized.save(output, "WEBP", quality=WEBP_QUALITY, method=2)
+    _downscale_image(image, max_edge).save(output, "WEBP", quality=WEBP_QUALITY, method=2)
     return output.getvalue()

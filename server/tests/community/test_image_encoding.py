@@ -14,6 +14,7 @@ from tests.factories.community import create_image_bytes
 
 FORMATS = ["JPEG", "PNG", "WEBP"]
 RED = pytest.approx((255, 0, 0), abs=12)
+SRGB_PROFILE = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
 
 
 def reencode_image(content, size=ImageSize.FULL):
@@ -99,16 +100,24 @@ def test_scales_16_bit_grayscale():
     assert reencode_image(content).getpixel((4, 4)) == pytest.approx((128, 128, 128), abs=3)
 
 
-def test_converts_embedded_color_profile_to_srgb():
-    srgb_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+@pytest.mark.parametrize("mode", ["RGB", "P"])
+def test_converts_embedded_color_profile_to_srgb(mode):
     red_blue_swapped_profile = (
-        srgb_profile.replace(b"rXYZ", b"tXYZ").replace(b"bXYZ", b"rXYZ").replace(b"tXYZ", b"bXYZ")
+        SRGB_PROFILE.replace(b"rXYZ", b"tXYZ").replace(b"bXYZ", b"rXYZ").replace(b"tXYZ", b"bXYZ")
     )
     content = create_image_bytes(
-        Image.new("RGB", (8, 8), "blue"), icc_profile=red_blue_swapped_profile
+        Image.new(mode, (8, 8), "blue"), icc_profile=red_blue_swapped_profile
     )
 
     assert reencode_image(content).getpixel((4, 4)) == RED
+
+
+def test_keeps_transparent_color_of_image_with_color_profile():
+    content = create_image_bytes(
+        Image.new("RGB", (8, 8), "magenta"), transparency=(255, 0, 255), icc_profile=SRGB_PROFILE
+    )
+
+    assert reencode_image(content).convert("RGBA").getpixel((4, 4))[3] == 0
 
 
 def test_ignores_unusable_color_profile():
@@ -139,6 +148,16 @@ def test_downscales_each_size():
     content = create_image_bytes(Image.new("RGB", (5120, 64)), "JPEG", progressive=True)
 
     assert [reencode_image(content, size).size for size in ImageSize] == [(2560, 32), (800, 10)]
+
+
+@pytest.mark.parametrize(
+    ("original_size", "expected_sizes"),
+    [((2561, 1), [(2560, 1), (800, 1)]), ((1, 2000), [(1, 2000), (1, 800)])],
+)
+def test_thin_image_keeps_one_pixel_on_its_short_edge(original_size, expected_sizes):
+    content = create_image_bytes(Image.new("RGB", original_size))
+
+    assert [reencode_image(content, size).size for size in ImageSize] == expected_sizes
 
 
 @pytest.mark.parametrize("image_format", FORMATS)
