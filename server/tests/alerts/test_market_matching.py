@@ -46,6 +46,7 @@ def match_events(session, job_context):
         ({"keyword": "Ghostring Card of Luck"}, {"item_name": "Ghostring Card of Doom"}, False),
         ({"keyword": "Angel’s"}, {"item_name": "Angel's Kiss"}, True),
         ({"keyword": "포링"}, {"item_name": "포링 카드"}, True),
+        ({"keyword": "포링 카드"}, {"item_name": "포링\u3164카드"}, True),
         ({"keyword": "P%g"}, {}, False),
         ({"keyword": "Hydra"}, KATANA | {"cards": [{"name": "Hydra Card"}]}, True),
         ({"keyword": "STR+3"}, KATANA | {"enchants": ["STR +3"]}, True),

@@ -37,6 +37,12 @@ async def test_searches_normalized_text(session, get_json):
     assert [line["id"] for line in lines] == ["a"]
 
 
+async def test_finds_line_that_holds_hangul_filler(session, get_json):
+    await create_megaphone(session, text="포링\u3164카드 팝니다")
+
+    assert len((await get_json("/megaphones", q="포링 카드"))["items"]) == 1
+
+
 async def test_cleanup_deletes_week_old_lines(session, clock, job_context, get_json):
     await create_megaphone(session, id="old")
     clock.shift(timedelta(days=7, minutes=1))

@@ -52,6 +52,8 @@ async def test_listing_with_several_matching_names_counts_once(session, get_json
         ("Poring Card", "PORINGcard"),
         ("Poring Card", "  po ring "),
         ("Poring Card", "\ufeffPoring\u200b Card"),
+        ("Poring\u200b Card", "Poring\u200b Card"),
+        ("의상\u3164모자", "의상 모자"),
         ("Poring Card", "Ｐｏｒｉｎｇ"),
         ("Angel's Kiss", "angel’s"),
         ("100% Juice", "0%"),
