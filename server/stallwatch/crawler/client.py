@@ -61,7 +61,7 @@ class SiteClient:
             raise SourceError(f"No complete response in {REQUEST_TIMEOUT_SECONDS} s") from error
         except (httpx.HTTPError, httpx.InvalidURL) as error:
             raise SourceError(f"The request failed with {type(error).__name__}") from error
-        return body.decode("utf-8", errors="replace")
+        return body.decode(response.encoding or "utf-8", errors="replace")
 
 
 @asynccontextmanager

@@ -80,6 +80,14 @@ async def test_decodes_utf8_without_a_charset(fetch, site):
     assert await fetch() == "에르늄"
 
 
+@pytest.mark.parametrize(("charset", "text"), [("EUC-KR", "에르늄"), ("ISO-8859-1", "Poção")])
+async def test_decodes_the_charset_of_the_content_type(fetch, site, charset, text):
+    headers = {"Content-Type": f"text/html; charset={charset}"}
+    site.intercept_all(reply_with(text.encode(charset), headers=headers))
+
+    assert await fetch() == text
+
+
 @pytest.mark.parametrize("handler", [hang, drip_body])
 async def test_times_out_on_an_unfinished_response(fetch, site, monkeypatch, handler):
     monkeypatch.setattr(client, "REQUEST_TIMEOUT_SECONDS", 0.2)
