@@ -52,7 +52,8 @@ def _describe_item(
 ) -> ListingValues:
     catalog_profile = catalog.profiles.get(sighting.item_id)
     catalog_name = catalog_profile.name if catalog_profile else None
-    name = sighting.item_name or catalog_name or format_unknown_name(sighting.item_id)
+    known_name = sighting.item_name or catalog_name or previous.get("item_name")
+    name = known_name or format_unknown_name(sighting.item_id)
     slots = sighting.slots
     if match := _SLOT_SUFFIX.fullmatch(name):
         name, slots = match["name"], int(match["slots"])

@@ -45,6 +45,14 @@ async def test_feed_row_is_returned_as_sent(client, get_json):
     assert (await get_json("/listings/a")).items() >= FEED_ROW.items()
 
 
+async def test_sighting_without_name_keeps_name_of_item_outside_catalog(session, get_json):
+    await create_listing(session, id="a", item_id=300001, item_name="새 모자")
+
+    await create_listing(session, id="a", item_id=300001, item_name=None)
+
+    assert (await get_json("/listings/a"))["itemName"] == "새 모자"
+
+
 @pytest.mark.parametrize(
     ("field", "value"),
     [
