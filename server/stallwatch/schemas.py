@@ -37,6 +37,10 @@ def clean_text(value: object) -> object:
     return unicodedata.normalize("NFC", value).strip()
 
 
+def convert_blank_to_none(value: object) -> object:
+    return None if isinstance(value, str) and not value.strip() else value
+
+
 # The type of every string from a client. Add limits with `Field(max_length=...)`.
 InputText = Annotated[str, BeforeValidator(clean_text)]
 # An item, monster or skill id: it must fit an `integer` column.

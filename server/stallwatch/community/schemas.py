@@ -8,7 +8,7 @@ from stallwatch.accounts.authors import Author
 from stallwatch.community.models import Board, ContentState
 from stallwatch.game_server import GameServer
 from stallwatch.pagination import PageParameters
-from stallwatch.schemas import ApiModel
+from stallwatch.schemas import ApiModel, convert_blank_to_none
 from stallwatch.user_text import CharacterName, clean_line, clean_paragraphs
 
 MAX_IMAGES_PER_POST = 5
@@ -18,6 +18,7 @@ PostBody = Annotated[str, Field(max_length=5000), BeforeValidator(clean_paragrap
 CommentBody = Annotated[
     str, Field(min_length=1, max_length=1000), BeforeValidator(clean_paragraphs)
 ]
+SuspectName = Annotated[CharacterName | None, BeforeValidator(convert_blank_to_none)]
 SearchQuery = Annotated[str, Field(max_length=80), BeforeValidator(clean_line)]
 IdempotencyKey = Annotated[
     UUID | None, Field(description="A repeated request with the same key creates nothing new.")
@@ -34,9 +35,7 @@ class PostContent(ApiModel):
         description="Ids from `POST /images`. Also accepted as `images`.",
     )
     server: GameServer | None = Field(default=None, description="Required on the scam board.")
-    suspect_name: CharacterName | None = Field(
-        default=None, description="Required on the scam board."
-    )
+    suspect_name: SuspectName = Field(default=None, description="Required on the scam board.")
 
 
 class PostCreate(PostContent):

@@ -6,16 +6,11 @@ from pydantic import BeforeValidator, Field, field_validator, model_validator
 
 from stallwatch.game_server import GameServer
 from stallwatch.market.field_types import MAX_SLOTS, ExternalId, Name, Price, Refine
-from stallwatch.schemas import MAX_INT32, ApiModel, CatalogId, clean_text
+from stallwatch.schemas import MAX_INT32, ApiModel, CatalogId, clean_text, convert_blank_to_none
 
 EMPTY_SLOT_ID = 0
 
-
-def _convert_blank_to_none(value: object) -> object:
-    return None if isinstance(value, str) and not value.strip() else value
-
-
-OptionalName = Annotated[Name | None, BeforeValidator(_convert_blank_to_none)]
+OptionalName = Annotated[Name | None, BeforeValidator(convert_blank_to_none)]
 Coordinate = Annotated[int, Field(ge=0, le=10_000)]
 
 
@@ -43,7 +38,7 @@ class ListingInput(ApiModel):
     id: ExternalId
     server: GameServer
     item_id: CatalogId
-    # Null takes the catalog's name.
+    # Null takes the catalog's name, or else keeps the stored one.
     item_name: OptionalName = None
     refine: Refine = 0
     slots: int | None = Field(default=None, ge=0, le=MAX_SLOTS)

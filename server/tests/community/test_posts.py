@@ -66,6 +66,12 @@ async def test_scam_post_requires_suspect_field(author_client, field):
     assert (response.status_code, list(response.json()["fields"])) == (422, [field])
 
 
+async def test_other_boards_accept_blank_suspect_name(author_client):
+    response = await author_client.post("/posts", json=FREE_POST | {"suspectName": ""})
+
+    assert response.status_code == 201
+
+
 async def test_other_boards_store_no_suspect(author_client):
     response = await author_client.post("/posts", json=SCAM_POST | {"board": "tips"})
 
