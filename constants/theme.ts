@@ -27,6 +27,8 @@ const LIGHT_COLORS = {
   warningSurface: '#FFF4D6',
   /** The dark fill of the tab bar, toasts and tooltips. */
   tabBar: '#000000',
+  /** Sets a toast apart from the cards under it, where a shadow does not show. */
+  toastBorder: '#2A2F33',
   onTabBar: '#FFFFFF',
   onTabBarMuted: '#C9CDD1',
   chartSecondary: '#6557F5',
@@ -57,6 +59,7 @@ const DARK_COLORS: ThemeColors = {
   negativeSurface: '#3B1917',
   warningSurface: '#3A3012',
   tabBar: '#2A2F33',
+  toastBorder: '#70787F',
   chartSecondary: '#A79FFF',
   scrim: '#000000B3',
 };

@@ -26,7 +26,7 @@ export function CommunityScreen() {
   }
 
   const sectionChips = (
-    <ChipRow>
+    <ChipRow selectedIndex={SECTIONS.indexOf(selectedSection)}>
       {SECTIONS.map((section) => (
         <Chip
           key={section}

@@ -93,7 +93,7 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>) {
       }
     >
       <ScrollBody>
-        <ChipRow>
+        <ChipRow selectedIndex={BOARDS.indexOf(draft.board)}>
           {BOARDS.map((option) => (
             <Chip
               key={option}

@@ -51,7 +51,7 @@ export function PushMessageHost() {
   return (
     <View
       role="status"
-      className="absolute inset-x-1.5 flex-row items-center rounded-card bg-tabBar pr-1"
+      className="absolute inset-x-1.5 flex-row items-center rounded-card border border-toastBorder bg-tabBar pr-1"
       style={[SHADOWS.floating, { top: insets.top + 2 }]}
     >
       <Touchable

@@ -21,7 +21,7 @@ interface CategoryTilesProps {
 
 export function CategoryTiles({ value, onChange }: CategoryTilesProps) {
   return (
-    <ChipRow>
+    <ChipRow selectedIndex={TILES.findIndex(({ category }) => category === value)}>
       {TILES.map(({ category, icon }) => (
         <CategoryTile
           key={icon}

@@ -5,8 +5,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderBackground } from '@/components/navigation/HeaderBackground';
+import { FittedText } from '@/components/ui/FittedText';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
 import { SHADOWS } from '@/constants/theme';
 import { t } from '@/lib/i18n';
 
@@ -43,9 +43,14 @@ export function Screen({ title, tone, actions, header, footer, children }: Scree
                 onPress={() => navigation.goBack()}
               />
             </View>
-            <Text role="heading" variant="title" numberOfLines={1} className="shrink text-center">
+            <FittedText
+              role="heading"
+              variant="title"
+              numberOfLines={1}
+              className="shrink text-center"
+            >
               {title}
-            </Text>
+            </FittedText>
             <View className="grow flex-row justify-end gap-2">
               {actions || <View className="w-touch" />}
             </View>
@@ -57,7 +62,7 @@ export function Screen({ title, tone, actions, header, footer, children }: Scree
         </View>
         {footer && (
           <View
-            className="flex-row gap-2.5 rounded-t-panel bg-surface px-3.5 pt-3"
+            className="flex-row gap-2.5 rounded-t-panel border-t border-border bg-surface px-3.5 pt-3"
             style={[SHADOWS.bottomBar, { paddingBottom: insets.bottom + 12 }]}
           >
             {footer}

@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { playTapHaptic } from '@/lib/haptics';
 import { t } from '@/lib/i18n';
@@ -41,9 +41,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               className="min-h-[58px] min-w-touch shrink grow items-center justify-center gap-0.5"
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
-              <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+              <FittedText variant="tab" color={color} numberOfLines={1}>
                 {t(labelKey)}
-              </Text>
+              </FittedText>
             </Touchable>
           );
         })}

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { InboxBell } from '@/components/alerts/InboxBell';
 import { HeaderBackground } from '@/components/navigation/HeaderBackground';
 import { ServerSwitch } from '@/components/navigation/ServerSwitch';
-import { Text } from '@/components/ui/Text';
-
-const NARROW_WIDTH = 350;
+import { FittedText } from '@/components/ui/FittedText';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 
 interface TabScreenProps {
   title: string;
@@ -17,19 +16,19 @@ interface TabScreenProps {
 
 /** The frame of a home tab. The tab bar lies below it, not over it. */
 export function TabScreen({ title, header, children }: TabScreenProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
     <View className="flex-1 bg-background">
       <HeaderBackground>
         <View className="flex-row items-center gap-2">
-          <Text
+          <FittedText
             role="heading"
-            variant={width / fontScale < NARROW_WIDTH ? 'title' : 'display'}
+            variant={isNarrow ? 'title' : 'display'}
             numberOfLines={1}
             className="flex-1"
           >
             {title}
-          </Text>
+          </FittedText>
           <ServerSwitch isInline />
           <InboxBell />
         </View>

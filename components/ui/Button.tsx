@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useTheme } from '@/hooks/useTheme';
 
 const VARIANTS = {
@@ -27,6 +28,7 @@ export interface ButtonProps {
 export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', icon, isCompact, isLoading, disabled } = props;
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const { fill, color } = VARIANTS[variant];
   const size = isCompact ? 'min-h-touch rounded-control' : 'min-h-button rounded-card';
   return (
@@ -35,12 +37,12 @@ export function Button(props: ButtonProps) {
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={onPress}
-      className={`flex-row items-center justify-center gap-2 border px-4 py-1 ${size} ${fill} ${props.className ?? ''}`}
+      className={`flex-row items-center justify-center gap-2 border py-1 ${isNarrow ? 'px-3' : 'px-4'} ${size} ${fill} ${props.className ?? ''}`}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
       <Text
-        variant={isCompact ? 'subheading' : 'heading'}
+        variant={isCompact || isNarrow ? 'subheading' : 'heading'}
         color={color}
         className="shrink text-center"
       >

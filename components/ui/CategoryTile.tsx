@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { GameIcon } from '@/components/ui/GameIcon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useTheme } from '@/hooks/useTheme';
 
 interface CategoryTileProps {
@@ -23,18 +25,21 @@ export function CategoryTile(props: CategoryTileProps) {
   const { icon, label, isSelected, onPress, image, isFlexible, accessibilityLabel } = props;
   const { colors } = useTheme();
   const color = isSelected ? 'positive' : 'textMuted';
+  // In a narrow row, equal widths would cut the longest label.
+  const flexibleWidth = useIsNarrow() ? 'min-w-[17%] grow' : 'flex-1';
+  const Label = isFlexible ? FittedText : Text;
   return (
     <Touchable
       role="tab"
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
-      className={`min-h-16 items-center justify-center gap-1 overflow-hidden rounded-control py-2 ${isFlexible ? 'min-w-[17%] grow px-0.5' : 'min-w-16 px-1.5'} ${isSelected ? 'bg-selected' : 'bg-surface'}`}
+      className={`min-h-16 items-center justify-center gap-1 overflow-hidden rounded-control py-2 ${isFlexible ? `px-0.5 ${flexibleWidth}` : 'min-w-16 px-1.5'} ${isSelected ? 'bg-selected' : 'bg-surface'}`}
     >
       {image ?? <GameIcon name={icon} size={26} fill={colors[color]} />}
-      <Text variant="smallLabel" color={color}>
+      <Label variant="smallLabel" color={color}>
         {label}
-      </Text>
+      </Label>
       {isSelected && <View className="absolute bottom-0 h-1 w-10 rounded-t-full bg-accent" />}
     </Touchable>
   );

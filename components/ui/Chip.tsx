@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Children, useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -42,10 +43,28 @@ export function Chip(props: ChipProps) {
   );
 }
 
+interface ChipRowProps {
+  children: ReactNode;
+  /** The child to keep in view, in a row of choices that are about equally wide. */
+  selectedIndex?: number;
+}
+
 /** A row that scrolls sideways to the screen's edges. Its parent has the gutter as padding. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow({ children, selectedIndex }: ChipRowProps) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const [contentWidth, setContentWidth] = useState(0);
+  const maxOffset = Math.max(contentWidth - useWindowDimensions().width, 0);
+  const offset = selectedIndex ? (maxOffset * selectedIndex) / (Children.count(children) - 1) : 0;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: offset, animated: !isMotionReduced });
+  }, [offset, isMotionReduced]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onContentSizeChange={selectedIndex === undefined ? undefined : setContentWidth}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -10,6 +11,7 @@ import { answerConfirmation, useConfirmationStore } from '@/stores/confirmation'
 /** Draws `requestConfirmation`'s dialog. It is no `Modal`, so it can follow a closing sheet. */
 export function ConfirmationHost() {
   const pending = useConfirmationStore((state) => state.pending);
+  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (!pending) return;
@@ -19,7 +21,11 @@ export function ConfirmationHost() {
 
   if (!pending) return null;
   return (
-    <View aria-modal className="absolute inset-0 items-center justify-center bg-scrim px-6 py-16">
+    <View
+      aria-modal
+      className="absolute inset-0 items-center justify-center bg-scrim px-5"
+      style={{ paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 }}
+    >
       <View
         role="alertdialog"
         aria-label={pending.title}

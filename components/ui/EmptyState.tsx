@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -8,6 +8,9 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import { t } from '@/lib/i18n';
 
+/** Below this window height, a smaller icon keeps the action in view. */
+const MIN_REGULAR_WINDOW_HEIGHT = 640;
+
 interface EmptyStateProps {
   icon: IconName;
   title: string;
@@ -16,11 +19,14 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
-    <View className="grow items-center justify-center gap-1.5 px-6 py-8">
-      <Panel className="mb-2 h-20 w-20 items-center justify-center">
+    <View className={`grow items-center justify-center gap-1.5 ${isCompact ? 'p-2' : 'px-6 py-8'}`}>
+      <Panel
+        className={`items-center justify-center ${isCompact ? 'h-12 w-12' : 'mb-2 h-20 w-20'}`}
+      >
         <View>
-          <Icon name={icon} size={36} color="positive" />
+          <Icon name={icon} size={isCompact ? 26 : 36} color="positive" />
         </View>
       </Panel>
       <Text role="heading" variant="title" className="text-center">

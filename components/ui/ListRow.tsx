@@ -7,7 +7,11 @@ import { Touchable } from '@/components/ui/Touchable';
 
 interface ListRowProps {
   title: string;
+  /** 1 for a nickname, which a second line would split inside a word. */
+  titleLineCount?: number;
   subtitle?: string;
+  /** Goes under the subtitle. */
+  detail?: ReactNode;
   icon?: IconName;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
@@ -27,7 +31,7 @@ export function ListRow(props: ListRowProps) {
       {leading}
       {icon && <Icon name={icon} size={22} color={color} />}
       <View className="flex-1">
-        <Text variant="heading" color={color} numberOfLines={2}>
+        <Text variant="heading" color={color} numberOfLines={props.titleLineCount ?? 2}>
           {title}
         </Text>
         {subtitle ? (
@@ -35,6 +39,7 @@ export function ListRow(props: ListRowProps) {
             {subtitle}
           </Text>
         ) : null}
+        {props.detail}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
     </>

@@ -43,7 +43,7 @@ export function SegmentedControl<Value extends string | number>(
             className={`min-h-touch min-w-touch shrink py-1 ${isInline ? '' : 'grow'}`}
           >
             <View
-              className={`min-h-9 items-center justify-center rounded-full px-3 ${isSelected ? 'bg-text' : 'bg-transparent'}`}
+              className={`min-h-9 items-center justify-center rounded-full ${isInline ? 'px-3' : 'px-1'} ${isSelected ? 'bg-text' : 'bg-transparent'}`}
             >
               <Text
                 variant="subheading"

@@ -59,7 +59,7 @@ export function Sheet({ title, onClose, children, footer, hasList }: SheetProps)
           >
             <View className="mt-2 h-1 w-10 self-center rounded-full bg-border" />
             <View className="flex-row items-center gap-2 py-1 pl-4 pr-2">
-              <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
+              <Text role="heading" variant="title" numberOfLines={2} className="min-w-0 flex-1">
                 {title}
               </Text>
               <IconButton icon="close" fill="none" label={t('common.close')} onPress={onClose} />

@@ -28,6 +28,17 @@ export function SkeletonRow() {
   );
 }
 
+/** The shape of a card with a heading and two lines. */
+export function SkeletonCard() {
+  return (
+    <View className="gap-3 rounded-card bg-surface px-3.5 py-4">
+      <SkeletonBlock className="h-3.5 w-1/3" />
+      <SkeletonBlock className="h-3 w-full" />
+      <SkeletonBlock className="h-3 w-3/5" />
+    </View>
+  );
+}
+
 interface SkeletonProps {
   /** How many times `children` is repeated. */
   count?: number;

@@ -28,7 +28,7 @@ export function StatRow({ stats }: StatRowProps) {
           className={
             isStacked
               ? 'flex-row items-center justify-between'
-              : `flex-1 items-center border-border px-1 ${index > 0 ? 'border-l' : ''}`
+              : `flex-1 items-center justify-between border-border px-1 ${index > 0 ? 'border-l' : ''}`
           }
         >
           <Text variant="caption" color="textMuted" className="text-center">

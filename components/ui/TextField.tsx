@@ -17,7 +17,7 @@ export function TextField(props: TextFieldProps) {
 
   useAnnouncement(error && `${label}: ${error}`);
 
-  const border = error ? 'border-negative' : isFocused ? 'border-text' : 'border-border';
+  const border = error ? 'border-negative' : isFocused ? 'border-text' : 'border-borderStrong';
   const height = inputProps.multiline ? 'min-h-32 py-3' : 'min-h-12 py-2';
   return (
     <View className={`gap-1.5 ${className ?? ''}`}>

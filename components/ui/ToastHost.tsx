@@ -34,7 +34,7 @@ export function ToastHost() {
     >
       <View
         role={isError ? 'alert' : 'status'}
-        className="min-h-12 flex-row items-center gap-2.5 rounded-control bg-tabBar px-3.5"
+        className="min-h-12 flex-row items-center gap-2.5 rounded-control border border-toastBorder bg-tabBar px-3.5"
         style={SHADOWS.floating}
       >
         <Icon
