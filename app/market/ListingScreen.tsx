@@ -1,8 +1,6 @@
-import { View } from 'react-native';
-
 import type { ScreenProps } from '@/app/navigation/stack';
 import { ListingAttributes } from '@/components/market/ListingAttributes';
-import { ListingHero } from '@/components/market/ListingHero';
+import { ListingHero, ListingHeroSkeleton } from '@/components/market/ListingHero';
 import { ListingLinks } from '@/components/market/ListingLinks';
 import { ListingNotice } from '@/components/market/ListingNotice';
 import { PricePositionCard } from '@/components/market/PricePositionCard';
@@ -14,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonCard } from '@/components/ui/Skeleton';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { useListing } from '@/hooks/useListings';
 import { useOpenAlertEditor } from '@/hooks/useOpenAlertEditor';
@@ -90,9 +88,12 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>) {
         <QueryContent
           query={query}
           skeleton={
-            <View className="pt-2">
-              <Skeleton count={4} />
-            </View>
+            <>
+              {!listing && <ListingHeroSkeleton />}
+              <Skeleton count={3}>
+                <SkeletonCard />
+              </Skeleton>
+            </>
           }
           notFoundState={
             <EmptyState

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { SearchField } from '@/components/ui/SearchField';
+import { SkeletonCard } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -65,6 +66,7 @@ export function MegaphonesScreen() {
         query={useMegaphones(server, q)}
         getKey={getLineKey}
         renderRow={renderLine}
+        skeletonRow={<SkeletonCard />}
         errorTitle={getSearchTextError(q)}
         emptyState={
           <EmptyState

@@ -9,15 +9,29 @@ import { ItemTile } from '@/components/ui/ItemTile';
 import { Price } from '@/components/ui/Price';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { t } from '@/lib/i18n';
 import { describeListing, formatMapName, type Listing } from '@/lib/market/listingText';
 import { joinFacts } from '@/lib/text';
 import { formatAge } from '@/lib/time';
 
-// The row's padding, tile and gaps, and the least that a name with its badges can be read in.
-const RESERVED_WIDTH = 225;
+// The gutter and the row's padding, tile and gaps.
+const RESERVED_WIDTH = 114;
+const SLOT_MARK_WIDTH = 10;
+const REFINE_BADGE_WIDTH = 36;
+const NAME_CHARACTER_WIDTH = 8.5;
+const MIN_VISIBLE_NAME_LENGTH = 10;
 const PRICE_DIGIT_WIDTH = 12;
+
+/** The width, at a font scale of 1, of the refine badge, the start of the name and the price. */
+function estimateTitleWidth({ refine, itemName, price }: Listing): number {
+  return (
+    (refine > 0 ? REFINE_BADGE_WIDTH : 0) +
+    Math.min(itemName.length, MIN_VISIBLE_NAME_LENGTH) * NAME_CHARACTER_WIDTH +
+    String(price).length * PRICE_DIGIT_WIDTH
+  );
+}
 
 function SlotMarks({ count, filled }: { count: number; filled: number }) {
   if (count === 0) return null;
@@ -42,8 +56,10 @@ function ListingRowContent({ listing }: { listing: Listing }) {
   const now = useCurrentTime();
   const { width, fontScale } = useWindowDimensions();
   const { server, id, itemName, price, stallTitle, map } = listing;
-  const hasRoomForPrice =
-    (width - RESERVED_WIDTH) / fontScale >= String(price).length * PRICE_DIGIT_WIDTH;
+  const isNarrow = useIsNarrow();
+  const slotMarks = <SlotMarks count={listing.slots} filled={listing.cards.length} />;
+  const titleWidth = width - RESERVED_WIDTH - (isNarrow ? 0 : listing.slots * SLOT_MARK_WIDTH);
+  const hasRoomForPrice = estimateTitleWidth(listing) * fontScale <= titleWidth;
 
   return (
     <Touchable
@@ -59,11 +75,12 @@ function ListingRowContent({ listing }: { listing: Listing }) {
             <Text variant="heading" numberOfLines={1} className="shrink">
               {itemName}
             </Text>
-            <SlotMarks count={listing.slots} filled={listing.cards.length} />
+            {!isNarrow && slotMarks}
           </View>
           <Price value={price} />
         </View>
         <View className="min-h-5 flex-row items-center gap-2">
+          {isNarrow && slotMarks}
           <Text variant="caption" numberOfLines={1} className="flex-1">
             {describeListing(listing)}
           </Text>

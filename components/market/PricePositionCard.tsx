@@ -1,8 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { PRICE_SCALE_COLORS } from '@/constants/theme';
 import type { Schemas } from '@/lib/api/client';
 import { t } from '@/lib/i18n';
@@ -16,8 +18,20 @@ interface PricePositionCardProps {
   position: Schemas['PricePosition'];
 }
 
+function renderLabel(label: string): ReactElement {
+  return (
+    <Text variant="caption" color="textMuted" className="shrink text-center">
+      {label}
+    </Text>
+  );
+}
+
 export function PricePositionCard({ name, price, hasCards, position }: PricePositionCardProps) {
   const { sampleSize, min, median, max, cheaperCount } = position;
+  const isNarrow = useIsNarrow();
+  const medianLabel = renderLabel(
+    t('market.listing.positionMedian', { price: formatNumber(median) }),
+  );
   return (
     <Card title={t('market.listing.position', { count: sampleSize, name })}>
       <View aria-hidden className="h-4 justify-center px-2">
@@ -34,16 +48,13 @@ export function PricePositionCard({ name, price, hasCards, position }: PricePosi
           />
         </View>
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-2">
-        {[
-          formatNumber(min),
-          t('market.listing.positionMedian', { price: formatNumber(median) }),
-          formatNumber(max),
-        ].map((label, index) => (
-          <Text key={index} variant="caption" color="textMuted">
-            {label}
-          </Text>
-        ))}
+      <View>
+        <View className="flex-row justify-between gap-x-2">
+          {renderLabel(formatNumber(min))}
+          {!isNarrow && medianLabel}
+          {renderLabel(formatNumber(max))}
+        </View>
+        {isNarrow && medianLabel}
       </View>
       <Text variant="caption">
         {cheaperCount === 0

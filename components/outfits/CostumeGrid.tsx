@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { CostumeThumbnail } from '@/components/outfits/CostumeThumbnail';
+import { FittedText } from '@/components/ui/FittedText';
 import { Icon } from '@/components/ui/Icon';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Gender } from '@/constants/outfits/types';
 import { t } from '@/lib/i18n';
@@ -48,17 +48,21 @@ export function CostumeGrid({
               className={`grow items-center rounded-card border-2 px-1 py-2 ${isEquipped ? 'border-accent bg-selected' : 'border-surface bg-surface'}`}
             >
               <CostumeThumbnail item={item} gender={gender} size={68} />
-              <Text variant="subheading" numberOfLines={2} className="mt-1 text-center">
+              <FittedText
+                variant="subheading"
+                numberOfLines={2}
+                className="mb-auto mt-1 text-center"
+              >
                 {item.name}
-              </Text>
+              </FittedText>
               {prices && (
-                <Text variant="caption" color="textMuted" className="text-center">
+                <FittedText variant="caption" color="textMuted" className="text-center">
                   {formatLowestPrice(getLowestPrice(prices, item.id))}
-                </Text>
+                </FittedText>
               )}
               {isLoadingPrices && <SkeletonBlock className="my-1 h-2.5 w-14" />}
               {isEquipped && (
-                <View className="absolute right-1 top-1">
+                <View className="absolute right-1 top-1 rounded-full bg-selected">
                   <Icon name="checkmark-circle" size={18} color="positive" />
                 </View>
               )}

@@ -11,10 +11,10 @@ import { SlotTabs } from '@/components/outfits/SlotTabs';
 import { TraitChips, TraitSheet, type Trait } from '@/components/outfits/TraitPickers';
 import { SaveNameSheet } from '@/components/saves/SaveNameSheet';
 import { Button } from '@/components/ui/Button';
+import { FittedText } from '@/components/ui/FittedText';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineChip } from '@/components/ui/OfflineChip';
 import { Panel } from '@/components/ui/Panel';
-import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import type { OutfitSlot } from '@/constants/outfits/types';
 import { useItemPrices } from '@/hooks/useItemPrices';
@@ -141,9 +141,9 @@ export function OutfitEditor({ costumes, initialSave }: OutfitEditorProps) {
             height={Math.min(MAX_FIGURE_HEIGHT, windowHeight * FIGURE_HEIGHT_RATIO)}
           />
           {isTall && traitChips}
-          <Text variant="tab" className="absolute left-3.5 top-3 w-[26%]">
+          <FittedText variant="tab" className="absolute left-3.5 top-3 w-[26%]">
             {t('outfits.illustrationNotice')}
-          </Text>
+          </FittedText>
           {equippedItems.length > 0 && (
             <View className="absolute right-gutter top-0">
               <TextButton

@@ -8,6 +8,7 @@ import { Price } from '@/components/ui/Price';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import type { Gender } from '@/constants/outfits/types';
 import { t } from '@/lib/i18n';
 import type { CostumeItem } from '@/lib/outfits/equipment';
@@ -28,6 +29,7 @@ interface OutfitSummarySheetProps extends OutfitTotalProps {
 
 function TotalLine({ items, prices }: OutfitTotalProps) {
   const server = useSelectedServer();
+  const priceSize = useIsNarrow() ? 'small' : 'medium';
   const total =
     prices &&
     calculateOutfitTotal(
@@ -45,7 +47,7 @@ function TotalLine({ items, prices }: OutfitTotalProps) {
           {items.length > 0 ? notes.join(' · ') : t('outfits.noItems')}
         </Text>
       </View>
-      {total && total.price > 0 && <Price value={total.price} size="medium" />}
+      {total && total.price > 0 && <Price value={total.price} size={priceSize} />}
     </View>
   );
 }
@@ -57,6 +59,17 @@ function ItemRow({
   onRemove,
 }: Omit<OutfitSummarySheetProps, 'items' | 'onClose'> & { item: CostumeItem }) {
   const price = prices && getLowestPrice(prices, item.id);
+  const isNarrow = useIsNarrow();
+  const priceLabel =
+    price === undefined ? (
+      prices && (
+        <Text variant="caption" color="textMuted">
+          {t('outfits.notOnSale')}
+        </Text>
+      )
+    ) : (
+      <Price value={price} />
+    );
   return (
     <View className="flex-row items-center gap-2.5">
       <CostumeThumbnail item={item} gender={gender} size={48} />
@@ -67,13 +80,9 @@ function ItemRow({
         <Text variant="caption" color="textMuted">
           {item.slots.map((slot) => t(`outfits.slots.${slot}`)).join(' · ')}
         </Text>
+        {isNarrow && priceLabel}
       </View>
-      {price !== undefined && <Price value={price} />}
-      {prices && price === undefined && (
-        <Text variant="caption" color="textMuted">
-          {t('outfits.notOnSale')}
-        </Text>
-      )}
+      {!isNarrow && priceLabel}
       <IconButton
         icon="remove-circle-outline"
         fill="none"

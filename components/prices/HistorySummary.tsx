@@ -1,9 +1,8 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PriceChange } from '@/components/prices/PriceChange';
 import { Icon } from '@/components/ui/Icon';
 import { ItemTile } from '@/components/ui/ItemTile';
-import { Panel } from '@/components/ui/Panel';
 import { Price } from '@/components/ui/Price';
 import { StatRow } from '@/components/ui/StatRow';
 import { Text } from '@/components/ui/Text';
@@ -15,16 +14,27 @@ import { getChangePercent, judgeTodayPrice } from '@/lib/market/priceTrend';
 import { formatNumber, formatOptionalNumber } from '@/lib/numberFormat';
 import { formatDate } from '@/lib/time';
 
+// The gutter, the tile and the least that a name can be read in.
+const RESERVED_WIDTH = 190;
+const PRICE_DIGIT_WIDTH = 15;
+
 const VERDICTS = {
-  cheaper: { icon: 'trending-down', messageKey: 'market.history.lowerThan' },
-  typical: { icon: 'swap-horizontal', messageKey: 'market.history.inRange' },
-  moreExpensive: { icon: 'trending-up', messageKey: 'market.history.higherThan' },
+  cheaper: { icon: 'trending-down', fill: 'bg-selected', messageKey: 'market.history.lowerThan' },
+  typical: { icon: 'swap-horizontal', fill: 'bg-surface', messageKey: 'market.history.inRange' },
+  moreExpensive: {
+    icon: 'trending-up',
+    fill: 'bg-warningSurface',
+    messageKey: 'market.history.higherThan',
+  },
 } as const;
 
 export function HistoryHeader({ history, server }: { history: PriceHistory; server: GameServer }) {
   const { item, points, today, days } = history;
   const latest = points.at(-1);
   const percent = getChangePercent(points);
+  const { width, fontScale } = useWindowDimensions();
+  const priceWidth = String(latest?.median ?? '').length * PRICE_DIGIT_WIDTH;
+  const isStacked = width / fontScale < RESERVED_WIDTH + priceWidth;
 
   function getSubtitle(): string {
     if (!latest) return server;
@@ -32,33 +42,36 @@ export function HistoryHeader({ history, server }: { history: PriceHistory; serv
     return t('market.history.medianOn', { server, date: formatDate(latest.date) });
   }
 
+  const priceBlock = latest && (
+    <View
+      className={
+        isStacked ? 'flex-row flex-wrap items-center justify-between gap-x-2' : 'items-end'
+      }
+    >
+      <Price value={latest.median} size="medium" />
+      {percent !== null && (
+        <PriceChange
+          percent={percent}
+          label={t('market.history.changeInDays', { percent: Math.abs(percent), count: days })}
+        />
+      )}
+    </View>
+  );
   return (
-    <View className="flex-row items-center gap-2.5">
-      <ItemTile icon={item.icon} category={item.category} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-        <View className="max-w-full">
-          <Text variant="heading" numberOfLines={1}>
+    <View className="gap-1">
+      <View className="flex-row items-center gap-2.5">
+        <ItemTile icon={item.icon} category={item.category} />
+        <View className="flex-1">
+          <Text variant="heading" numberOfLines={2}>
             {formatItemName(item.name, item.slots)}
           </Text>
           <Text variant="caption" color="textMuted">
             {getSubtitle()}
           </Text>
         </View>
-        {latest && (
-          <View className="items-end">
-            <Price value={latest.median} size="medium" />
-            {percent !== null && (
-              <PriceChange
-                percent={percent}
-                label={t('market.history.changeInDays', {
-                  percent: Math.abs(percent),
-                  count: days,
-                })}
-              />
-            )}
-          </View>
-        )}
+        {!isStacked && priceBlock}
       </View>
+      {isStacked && priceBlock}
     </View>
   );
 }
@@ -83,10 +96,10 @@ export function HistorySummary({ history }: { history: PriceHistory }) {
         ]}
       />
       {verdict && (
-        <Panel className="flex-row items-center gap-3.5 p-4">
-          <View>
-            <Icon name={VERDICTS[verdict.kind].icon} size={24} />
-          </View>
+        <View
+          className={`flex-row items-center gap-3.5 rounded-card p-4 ${VERDICTS[verdict.kind].fill}`}
+        >
+          <Icon name={VERDICTS[verdict.kind].icon} size={24} />
           <View className="flex-1">
             <Text variant="heading">{t(`market.history.verdicts.${verdict.kind}`)}</Text>
             <Text variant="caption">
@@ -96,7 +109,7 @@ export function HistorySummary({ history }: { history: PriceHistory }) {
               })}
             </Text>
           </View>
-        </Panel>
+        </View>
       )}
     </>
   );

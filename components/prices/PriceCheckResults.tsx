@@ -57,7 +57,7 @@ export function PriceCheckResults({ query, isEquipment }: PriceCheckResultsProps
   return (
     <QueryContent query={usePriceCheck(query)}>
       {({ comparisons, looseCards, referencePrice }) => (
-        <View>
+        <View className="-mt-2.5">
           <SectionHeader title={t('prices.check.results', { server })} />
           <ListGroup>
             {comparisons

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { PriceBadge } from '@/components/market/PriceBadge';
+import { Banner } from '@/components/ui/Banner';
 import { ItemTile } from '@/components/ui/ItemTile';
 import { Panel } from '@/components/ui/Panel';
 import { Price } from '@/components/ui/Price';
@@ -22,7 +23,8 @@ const NAME_INSET = 24;
 
 function DealCard({ listing }: { listing: Listing }) {
   const navigation = useNavigation();
-  const width = useWindowDimensions().width * CARD_WIDTH_SHARE;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth * CARD_WIDTH_SHARE * fontScale;
   return (
     <Touchable
       onPress={() =>
@@ -62,22 +64,18 @@ function DealSkeleton() {
 
 export function TopDeals({ server }: { server: GameServer }) {
   const navigation = useNavigation();
-  const { data, error } = useTopDeals(server);
+  const { data, error, refetch } = useTopDeals(server);
 
   function renderContent() {
-    if (!data && !error) {
+    if (!data) {
       return (
         <Skeleton>
           <DealSkeleton />
         </Skeleton>
       );
     }
-    if (!data?.items.length) {
-      return (
-        <Text className="p-4 text-center">
-          {data ? t('prices.deals.empty') : getErrorMessage(error)}
-        </Text>
-      );
+    if (data.items.length === 0) {
+      return <Text className="p-4 text-center">{t('prices.deals.empty')}</Text>;
     }
     return (
       <ScrollView
@@ -98,7 +96,14 @@ export function TopDeals({ server }: { server: GameServer }) {
         title={t('prices.deals.title')}
         action={{ label: t('common.seeAll'), onPress: () => navigation.navigate('Deals') }}
       />
-      <Panel>{renderContent()}</Panel>
+      {error && !data ? (
+        <Banner
+          message={getErrorMessage(error)}
+          action={{ label: t('common.retry'), onPress: () => refetch() }}
+        />
+      ) : (
+        <Panel>{renderContent()}</Panel>
+      )}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { Price } from '@/components/ui/Price';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useItemPrices } from '@/hooks/useItemPrices';
 import type { Schemas } from '@/lib/api/client';
 import type { GameServer } from '@/lib/gameServer';
@@ -45,6 +46,7 @@ function PriceTrend({ overview }: { overview: Schemas['ItemOverview'] }) {
 export function Watchlist({ server }: { server: GameServer }) {
   const navigation = useNavigation();
   const [isEditing, setIsEditing] = useState(false);
+  const isNarrow = useIsNarrow();
   const items = useWatchlists((lists) => lists[server]);
   const { data: prices } = useItemPrices(
     server,
@@ -74,6 +76,8 @@ export function Watchlist({ server }: { server: GameServer }) {
       <ListGroup>
         {items.map(({ itemId, name }) => {
           const overview = prices?.[itemId];
+          const trend = overview && !isEditing && <PriceTrend overview={overview} />;
+          const isStacked = isNarrow && (overview?.lowestPrice ?? 0) >= LONG_PRICE;
           return (
             <ListRow
               key={itemId}
@@ -91,11 +95,12 @@ export function Watchlist({ server }: { server: GameServer }) {
                   ? formatListingCount(overview.listingCount)
                   : t('prices.watchlist.notOnSale'))
               }
+              detail={isStacked && trend}
               trailing={
                 isEditing ? (
                   <WatchButton server={server} itemId={itemId} name={name} fill="muted" />
                 ) : (
-                  overview && <PriceTrend overview={overview} />
+                  overview && !isStacked && trend
                 )
               }
               onPress={

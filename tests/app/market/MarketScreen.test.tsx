@@ -4,7 +4,7 @@ import { MarketScreen } from '@/app/market/MarketScreen';
 import { signalEmitter } from '@/hooks/useSignals';
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/client';
 import * as listingText from '@/lib/market/listingText';
-import { installFakeApi } from '@/tests/support/fakeApi';
+import { createErrorReply, installFakeApi } from '@/tests/support/fakeApi';
 import { buildListing, buildSearchPage } from '@/tests/support/listings';
 import { renderScreen } from '@/tests/support/renderScreen';
 
@@ -166,4 +166,19 @@ it('refuses a price range whose minimum is above its maximum', async () => {
 
   expect(screen.getByText('This is below the lowest price.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Show listings' })).toBeDisabled();
+});
+
+it('loads the deals again from their error banner', async () => {
+  const api = installFakeApi({
+    'GET /listings': buildSearchPage([]),
+    'GET /deals': () => createErrorReply(400, 'validation_error'),
+  });
+  renderScreen(MarketScreen);
+  await advanceTime(1000);
+  api.routes['GET /deals'] = { items: [oridecon], nextCursor: null };
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await advanceTime();
+
+  expect(screen.getByText('Oridecon')).toBeOnTheScreen();
 });
