@@ -43,7 +43,7 @@ export function AboutScreen() {
         <Card title={t('account.about.pricesTitle')}>
           <Text>{t('account.about.prices')}</Text>
         </Card>
-        <SectionHeader title={t('account.about.credits')} />
+        <SectionHeader title={t('account.about.credits')} className="-my-2.5" />
         <ListGroup>
           {CREDITS.map(({ key, name, url }) => (
             <ListRow

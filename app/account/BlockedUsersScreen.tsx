@@ -29,6 +29,7 @@ function BlockedUserRow({ user }: { user: Author }) {
       <ListRow
         leading={<Avatar nickname={user.nickname} />}
         title={user.nickname}
+        titleLineCount={1}
         trailing={
           <Button
             isCompact

@@ -46,7 +46,7 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
             {(account) => (
               <>
                 <PushPermissionBanner />
-                <SectionHeader title={t('account.notifications.section')} />
+                <SectionHeader title={t('account.notifications.section')} className="-my-2.5" />
                 <ListGroup>
                   {SETTINGS.map((name) => (
                     <SettingRow key={name} name={name} value={account[name]} />

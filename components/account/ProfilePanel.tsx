@@ -11,13 +11,19 @@ import type { Account } from '@/hooks/useAccount';
 import { useCanWrite } from '@/hooks/useCanWrite';
 import { t } from '@/lib/i18n';
 
+const MAX_TITLE_NICKNAME_LENGTH = 10;
+
 export function ProfilePanel({ account, onEdit }: { account: Account; onEdit: () => void }) {
   const canWrite = useCanWrite();
   return (
     <Panel className="flex-row items-center gap-3 p-4">
       <Avatar nickname={account.nickname} isLarge />
       <View className="flex-1 items-start gap-0.5">
-        <Text variant="title" numberOfLines={2}>
+        <Text
+          variant={account.nickname.length > MAX_TITLE_NICKNAME_LENGTH ? 'heading' : 'title'}
+          numberOfLines={1}
+          className="max-w-full"
+        >
           {account.nickname}
         </Text>
         <Text variant="caption" numberOfLines={1} className="max-w-full">

@@ -22,10 +22,11 @@ function InboxHeader() {
   const count = useUnreadEventCount();
   const isOffline = useIsOffline();
   const markAllRead = useMarkAllEventsRead();
-  if (count === 0) return <SectionHeader title={t('alerts.inbox.allRead')} />;
+  if (count === 0) return <SectionHeader title={t('alerts.inbox.allRead')} className="-my-2" />;
   return (
     <SectionHeader
       title={t('alerts.inbox.unreadCount', { count })}
+      className="-my-2"
       action={{
         label: t('alerts.inbox.markAllRead'),
         disabled: isOffline || markAllRead.isPending,

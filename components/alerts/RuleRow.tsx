@@ -30,7 +30,7 @@ export const RuleRow = memo(function RuleRow({ rule, now }: { rule: AlertRule; n
           <AlertTile kind={rule.type} icon={rule.icon} category={rule.category} />
         </View>
         <View className="flex-1">
-          <Text variant="heading" color={color} numberOfLines={1}>
+          <Text variant="heading" color={color} numberOfLines={2}>
             {rule.keyword}
           </Text>
           <Text variant="caption" color={color}>

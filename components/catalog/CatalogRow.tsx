@@ -25,7 +25,7 @@ export function CatalogRow({ tile, title, badge, subtitle, trailing, onPress }: 
       {tile}
       <View className="flex-1">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="heading" numberOfLines={1} className="shrink">
+          <Text variant="heading" numberOfLines={2} className="shrink">
             {title}
           </Text>
           {badge}

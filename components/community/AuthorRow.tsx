@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/components/community/Avatar';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { Author } from '@/lib/community/types';
 import { t } from '@/lib/i18n';
@@ -21,10 +22,12 @@ export function getAuthorName(author: Author | null): string {
 
 export function AuthorRow({ author, createdAt, trailing }: AuthorRowProps) {
   const now = useCurrentTime();
+  const isNarrow = useIsNarrow();
+  const age = formatTimeAgo(createdAt, now);
   return (
     <View className="flex-row items-center gap-2">
       <Avatar nickname={author?.nickname} />
-      <View className="flex-1 flex-row items-center gap-1">
+      <View className={`flex-1 ${isNarrow ? '' : 'flex-row items-center gap-1'}`}>
         <Text
           variant="captionStrong"
           color={author ? 'text' : 'textMuted'}
@@ -34,7 +37,7 @@ export function AuthorRow({ author, createdAt, trailing }: AuthorRowProps) {
           {getAuthorName(author)}
         </Text>
         <Text variant="caption" color="textMuted" className="shrink-0">
-          {`· ${formatTimeAgo(createdAt, now)}`}
+          {isNarrow ? age : `· ${age}`}
         </Text>
       </View>
       {trailing}

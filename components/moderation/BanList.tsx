@@ -21,6 +21,7 @@ function BanRow({ ban: { id, nickname, bannedUntil } }: { ban: Ban }) {
       <ListRow
         leading={<Avatar nickname={nickname} />}
         title={nickname}
+        titleLineCount={1}
         subtitle={t('moderation.ban.until', { time: formatBanEnd(bannedUntil) })}
         trailing={
           <Button

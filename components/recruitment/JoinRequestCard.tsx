@@ -34,7 +34,7 @@ export function JoinRequestCard({ request, recruit }: { request: JoinRequest; re
     <View role="group" aria-label={name}>
       <Card>
         <AuthorRow author={request.user} createdAt={request.createdAt} />
-        <View className="-my-2 flex-row items-center gap-2">
+        <View className="-my-1 flex-row items-center gap-2">
           <Text variant="heading" className="flex-1">
             {name}
           </Text>

@@ -29,7 +29,7 @@ export function JoinRequestSections({ recruit, now }: { recruit: Recruit; now: n
     <>
       {getRecruitState(recruit, now) !== 'closed' && (
         <>
-          <SectionHeader title={t('recruitment.requests.title')} />
+          <SectionHeader title={t('recruitment.requests.title')} className="-my-2.5" />
           {pendingRequests.map((request) => (
             <JoinRequestCard key={request.id} request={request} recruit={recruit} />
           ))}
@@ -42,7 +42,7 @@ export function JoinRequestSections({ recruit, now }: { recruit: Recruit; now: n
       )}
       {members.length > 0 && (
         <>
-          <SectionHeader title={t('recruitment.requests.members')} />
+          <SectionHeader title={t('recruitment.requests.members')} className="-my-2.5" />
           <ListGroup>
             {members.map(({ id, user, characterName }) => (
               <ListRow

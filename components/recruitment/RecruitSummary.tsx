@@ -8,7 +8,6 @@ import { Card } from '@/components/ui/Card';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { StatRow } from '@/components/ui/StatRow';
 import { Text } from '@/components/ui/Text';
-import { TextButton } from '@/components/ui/TextButton';
 import { t } from '@/lib/i18n';
 import { getRecruitState, type Recruit } from '@/lib/recruitment/recruit';
 import { formatStartTime } from '@/lib/recruitment/startTime';
@@ -69,15 +68,14 @@ export function RecruitSummary({ recruit, isOwner, now }: RecruitSummaryProps) {
             icon="chatbubble-ellipses-outline"
             title={contactName}
             subtitle={t('recruitment.detail.contact')}
-            trailing={
-              !isOwner && (
-                <TextButton
-                  label={t('recruitment.checkName')}
-                  onPress={() => navigation.navigate('NameCheck', { name: contactName, server })}
-                />
-              )
-            }
           />
+          {!isOwner && (
+            <ListRow
+              icon="shield-checkmark-outline"
+              title={t('recruitment.checkName')}
+              onPress={() => navigation.navigate('NameCheck', { name: contactName, server })}
+            />
+          )}
         </ListGroup>
       )}
     </>

@@ -2,8 +2,12 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { t } from '@/lib/i18n';
 import { formatAvailability, getRecruitState, type Recruit } from '@/lib/recruitment/recruit';
+
+// Eleven figures, the most that a recruit has, fit a narrow row at this size.
+const NARROW_ICON_SIZE = 14;
 
 interface SlotMeterProps {
   recruit: Recruit;
@@ -14,6 +18,7 @@ interface SlotMeterProps {
 /** One figure per slot, filled when taken, and the availability in words. */
 export function SlotMeter({ recruit, now, iconSize = 15 }: SlotMeterProps) {
   const { slots, filled } = recruit;
+  const isNarrow = useIsNarrow();
   const state = getRecruitState(recruit, now);
   const filledColor = state === 'closed' ? 'textMuted' : 'positive';
   return (
@@ -22,13 +27,13 @@ export function SlotMeter({ recruit, now, iconSize = 15 }: SlotMeterProps) {
         accessible
         role="img"
         aria-label={t('recruitment.slotsFilled', { filled, slots })}
-        className="flex-1 flex-row flex-wrap gap-[3px]"
+        className={`flex-1 flex-row flex-wrap ${isNarrow ? '' : 'gap-0.5'}`}
       >
         {Array.from({ length: slots }, (_, index) => (
           <Icon
             key={index}
             name={index < filled ? 'person' : 'person-outline'}
-            size={iconSize}
+            size={isNarrow ? NARROW_ICON_SIZE : iconSize}
             color={index < filled ? filledColor : 'borderStrong'}
           />
         ))}

@@ -28,12 +28,10 @@ export function SaveRow(props: SaveRowProps) {
       <Touchable onPress={onOpen} className="flex-1 flex-row items-center gap-3 p-3">
         {thumbnail}
         <View className="flex-1">
-          <Text variant="heading" numberOfLines={1}>
+          <Text variant="heading" numberOfLines={2}>
             {save.name}
           </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {subtitle}
-          </Text>
+          <Text variant="caption">{subtitle}</Text>
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="caption" color="textMuted">
               {formatTimeAgo(save.updatedAt, now)}

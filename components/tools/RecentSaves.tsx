@@ -44,7 +44,7 @@ export function RecentSaves({ saves }: { saves: (SkillBuild | Outfit)[] }) {
   }
 
   return (
-    <View>
+    <View className="-mt-2.5">
       <SectionHeader title={t('planner.tools.recent')} />
       <View className="gap-2">
         {[...saves]
