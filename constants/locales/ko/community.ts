@@ -9,7 +9,7 @@ export const community = {
   deletedUser: '탈퇴한 사용자',
   offlineHint: '다시 연결되면 보낼 수 있어요',
   banned: '%{time}까지 이용이 제한됐어요. 읽기만 할 수 있어요.',
-  banEndFormat: 'YYYY년 M월 D일 HH:mm',
+  banEndFormat: 'YYYY년 M월 D일 A h:mm',
   guest: {
     title: '커뮤니티에 참여하세요',
     message: '로그인하면 파티를 찾고, 팁을 나누고, 거래 전에 이름을 조회할 수 있어요.',

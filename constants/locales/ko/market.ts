@@ -16,7 +16,7 @@ export const market = {
   noFilteredResultsHint: '필터를 줄여 보세요.',
   emptyMarket: '열린 노점이 없어요',
   emptyMarketHint: '노점이 열리면 여기에 매물이 보여요.',
-  didYouMean: '혹시 %{name}?',
+  didYouMean: '“%{name}” 검색하기',
   queryTooLong: '%{count}자까지 입력할 수 있어요.',
   alertMe: '알림 받기',
   createAlert: '알림 만들기',

@@ -1,5 +1,5 @@
 export const moderation = {
-  title: '운영',
+  title: '신고 관리',
   views: { reports: '신고', bans: '이용 제한', log: '기록' },
   targets: { post: '게시글', recruit: '모집글' },
   commentOn: '“%{title}”의 댓글',

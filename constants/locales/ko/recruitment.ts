@@ -37,7 +37,7 @@ export const recruitment = {
     purpose: '목적',
     title: '제목',
     titlePlaceholders: {
-      party: '예: 글래스트 헤임, 프리스트 구해요',
+      party: '예: 프리스트 구해요',
       guild: '예: 주말 공성 즐기는 길드',
     },
     contactName: '연락할 캐릭터',
