@@ -51,7 +51,7 @@ test('alerts as a guest and without data', async ({ page }) => {
   await page.goto('/alerts');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'alerts/rules-loading');
-  await failApi(page, '/alert-rules*');
+  await failApi(page, '/**');
   await page.reload();
   await captureWhenShown(page, t('errors.title'), 'rules-error');
   await restoreApi(page);
@@ -86,6 +86,7 @@ test('rules, Inbox and events', async ({ page }) => {
   await ingestListing({ server: 'RO', itemId: 2252, price: 95_000 });
   await expect(page.getByRole('status')).toBeVisible();
   await captureScreen(page, 'alerts/foreground-banner');
+  await expect(page.getByRole('status')).toBeHidden();
   await goOffline(page);
   await captureWhenShown(page, t('common.offlineHint'), 'inbox-offline');
 });

@@ -17,7 +17,7 @@ test('recruit list', async ({ page }) => {
   await captureWithText(page, t('recruitment.anyKind'), 'recruitment/list-loading');
   await page.goto('about:blank');
   await restoreApi(page);
-  await failApi(page, '/recruits?*');
+  await failApi(page, '/**');
   await page.goto('/community');
   await captureWithText(page, t('errors.title'), 'recruitment/list-error');
   await restoreApi(page);
