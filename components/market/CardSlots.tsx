@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { GameIcon } from '@/components/ui/GameIcon';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { TILE_COLORS } from '@/constants/theme';
 import { t } from '@/lib/i18n';
@@ -39,14 +39,14 @@ export function CardSlots<Card extends { name: string }>({
           style={{ backgroundColor: fill }}
         >
           <GameIcon name="card-random" size={22} fill={glyph} />
-          <Text
+          <FittedText
             variant="smallLabel"
             numberOfLines={2}
             className="text-center"
             style={{ color: glyph }}
           >
             {card.name.replace(/ ?(Card|카드)$/, '')}
-          </Text>
+          </FittedText>
         </Container>
       );
     }
@@ -58,9 +58,9 @@ export function CardSlots<Card extends { name: string }>({
         onPress={onAddCard}
         className={`${SLOT_CLASSES} border border-dashed border-borderStrong`}
       >
-        <Text variant="smallLabel" color="textMuted" className="text-center">
+        <FittedText variant="smallLabel" color="textMuted" className="text-center">
           {t(onAddCard ? 'prices.check.addCard' : 'market.listing.emptySlot')}
-        </Text>
+        </FittedText>
       </Container>
     );
   }

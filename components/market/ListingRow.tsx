@@ -21,7 +21,7 @@ const RESERVED_WIDTH = 114;
 const SLOT_MARK_WIDTH = 10;
 const REFINE_BADGE_WIDTH = 36;
 const NAME_CHARACTER_WIDTH = 8.5;
-const MIN_VISIBLE_NAME_LENGTH = 10;
+const MIN_VISIBLE_NAME_LENGTH = 12;
 const PRICE_DIGIT_WIDTH = 12;
 
 /** The width, at a font scale of 1, of the refine badge, the start of the name and the price. */

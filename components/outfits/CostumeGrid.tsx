@@ -45,7 +45,7 @@ export function CostumeGrid({
               role="checkbox"
               aria-checked={isEquipped}
               onPress={() => onToggle(item)}
-              className={`grow items-center rounded-card border-2 px-1 py-2 ${isEquipped ? 'border-accent bg-selected' : 'border-surface bg-surface'}`}
+              className={`grow items-center rounded-card border-2 py-2 ${isEquipped ? 'border-accent bg-selected' : 'border-surface bg-surface'}`}
             >
               <CostumeThumbnail item={item} gender={gender} size={68} />
               <FittedText

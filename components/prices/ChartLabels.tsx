@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/lib/i18n';
 import { formatListingCount } from '@/lib/market/listingText';
@@ -41,17 +42,17 @@ export function ChartReadout({
     <View className="absolute -top-1.5 left-0 right-0 flex-row" style={{ pointerEvents: 'none' }}>
       <View style={{ flexGrow: fraction + 0.01 }} />
       <View className="shrink rounded-[10px] bg-tabBar px-2.5 py-1">
-        <Text variant="caption" color="onTabBarMuted">
+        <FittedText variant="caption" color="onTabBarMuted">
           {joinFacts([formatDate(date), point && formatListingCount(point.count)])}
-        </Text>
-        <Text variant="captionStrong" color="onTabBar">
+        </FittedText>
+        <FittedText variant="captionStrong" color="onTabBar">
           {point
             ? joinFacts([
                 formatNumber(point.median),
                 t('market.history.low', { price: formatNumber(point.min) }),
               ])
             : t('market.history.noDataOnDay')}
-        </Text>
+        </FittedText>
       </View>
       <View style={{ flexGrow: 1 - fraction }} />
     </View>

@@ -33,7 +33,7 @@ function DealCard({ listing }: { listing: Listing }) {
       className="rounded-card bg-surface p-3"
       style={{ minWidth: width }}
     >
-      <View className="flex-row items-start justify-between pb-2">
+      <View className="flex-row items-start justify-between gap-1 pb-2">
         <ItemTile icon={listing.icon} category={listing.category} size={52} />
         <PriceBadge listing={listing} />
       </View>

@@ -43,6 +43,17 @@ function PriceTrend({ overview }: { overview: Schemas['ItemOverview'] }) {
   );
 }
 
+/** Replaces `PriceTrend` under the name, where a long price would leave the name no width. */
+function StackedPrice({ overview }: { overview: Schemas['ItemOverview'] }) {
+  const { changePercent, lowestPrice } = overview;
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      {lowestPrice !== null && <Price value={lowestPrice} />}
+      {changePercent !== null && <PriceChange percent={changePercent} />}
+    </View>
+  );
+}
+
 export function Watchlist({ server }: { server: GameServer }) {
   const navigation = useNavigation();
   const [isEditing, setIsEditing] = useState(false);
@@ -76,7 +87,6 @@ export function Watchlist({ server }: { server: GameServer }) {
       <ListGroup>
         {items.map(({ itemId, name }) => {
           const overview = prices?.[itemId];
-          const trend = overview && !isEditing && <PriceTrend overview={overview} />;
           const isStacked = isNarrow && (overview?.lowestPrice ?? 0) >= LONG_PRICE;
           return (
             <ListRow
@@ -95,12 +105,12 @@ export function Watchlist({ server }: { server: GameServer }) {
                   ? formatListingCount(overview.listingCount)
                   : t('prices.watchlist.notOnSale'))
               }
-              detail={isStacked && trend}
+              detail={overview && isStacked && <StackedPrice overview={overview} />}
               trailing={
                 isEditing ? (
                   <WatchButton server={server} itemId={itemId} name={name} fill="muted" />
                 ) : (
-                  overview && !isStacked && trend
+                  overview && !isStacked && <PriceTrend overview={overview} />
                 )
               }
               onPress={

@@ -21,9 +21,11 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
-    <View className={`grow items-center justify-center gap-1.5 ${isCompact ? 'p-2' : 'px-6 py-8'}`}>
+    <View
+      className={`grow items-center justify-center gap-1.5 ${isCompact ? 'px-5 py-1' : 'px-6 py-8'}`}
+    >
       <Panel
-        className={`items-center justify-center ${isCompact ? 'h-12 w-12' : 'mb-2 h-20 w-20'}`}
+        className={`items-center justify-center ${isCompact ? 'mb-1 h-12 w-12' : 'mb-2 h-20 w-20'}`}
       >
         <View>
           <Icon name={icon} size={isCompact ? 26 : 36} color="positive" />

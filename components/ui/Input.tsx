@@ -17,7 +17,8 @@ export function Input({ className, ...props }: InputProps) {
       cursorColor={colors.positive}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={`font-body text-[15px] text-text web:outline-none ${className ?? ''}`}
+      lineBreakStrategyIOS="hangul-word"
+      className={`font-body text-[15px] text-text web:break-keep web:outline-none ${className ?? ''}`}
       {...props}
     />
   );

@@ -77,7 +77,7 @@ export const alerts = {
     },
     keyword: 'Keyword',
     placeholders: {
-      listing: 'e.g. Poring Card or +7 Katana',
+      listing: 'e.g. +7 Katana',
       outfit: 'e.g. Wizard Hat',
       party: 'e.g. Glast Heim',
       megaphone: 'e.g. buying elunium',

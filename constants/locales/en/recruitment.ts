@@ -37,7 +37,7 @@ export const recruitment = {
     purpose: 'Purpose',
     title: 'Title',
     titlePlaceholders: {
-      party: 'e.g. Glast Heim, need a priest',
+      party: 'e.g. Need a priest',
       guild: 'e.g. Relaxed weekend siege guild',
     },
     contactName: 'Contact character',

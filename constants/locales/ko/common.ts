@@ -48,7 +48,7 @@ export const common = {
     dateTimeFormat: 'M월 D일 A h:mm',
   },
   price: {
-    zeny: '%{amount} z',
+    zeny: '%{amount}\u00A0z',
     placeholder: '예: 50만, 1억 5000만',
     errors: {
       format: '500000, 50만, 1억 5000만처럼 입력해 주세요.',

@@ -126,8 +126,8 @@ export const market = {
       typical: '평소와 비슷해요',
       moreExpensive: '평소보다 비싸요',
     },
-    lowerThan: '오늘 중간값은 지난 %{count}일 중 %{dayCount}일보다 낮아요.',
-    higherThan: '오늘 중간값은 지난 %{count}일 중 %{dayCount}일보다 높아요.',
+    lowerThan: '지난 %{count}일 중 오늘보다 비쌌던 날이 %{dayCount}일이에요.',
+    higherThan: '지난 %{count}일 중 오늘보다 쌌던 날이 %{dayCount}일이에요.',
     inRange: '오늘 중간값은 이 기간의 다른 날과 비슷해요.',
   },
 };

@@ -50,7 +50,7 @@ export const outfits = {
   removeAll: '모두 해제',
   removedAll: '착용을 모두 해제했어요.',
   removedClashing: '%{name} 착용으로 %{removedNames} 착용이 해제됐어요.',
-  priceFrom: '최저 %{amount} z',
+  priceFrom: '최저 %{amount}\u00A0z',
   notOnSale: '매물 없음',
   unlistedCount: '%{count}개 매물 없음',
   total: '%{server} 합계',

@@ -104,7 +104,7 @@ export const planner = {
     outfitsSubtitle: '사기 전에 먼저 입어 보세요',
     priceCheckTitle: '시세 확인',
     priceCheckSubtitle: '얼마에 팔면 좋을까요?',
-    nameCheckTitle: '캐릭터명 조회',
+    nameCheckTitle: '이름 조회',
     nameCheckSubtitle: '사기 신고를 확인하세요',
     savedOutfits: '저장한 코디',
     start: '시작하기',
