@@ -12,6 +12,7 @@ import { Price } from '@/components/ui/Price';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { useItemPrices } from '@/hooks/useItemPrices';
 import type { Schemas } from '@/lib/api/client';
 import type { GameServer } from '@/lib/gameServer';
@@ -42,9 +43,21 @@ function PriceTrend({ overview }: { overview: Schemas['ItemOverview'] }) {
   );
 }
 
+/** Replaces `PriceTrend` under the name, where a long price would leave the name no width. */
+function StackedPrice({ overview }: { overview: Schemas['ItemOverview'] }) {
+  const { changePercent, lowestPrice } = overview;
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      {lowestPrice !== null && <Price value={lowestPrice} />}
+      {changePercent !== null && <PriceChange percent={changePercent} />}
+    </View>
+  );
+}
+
 export function Watchlist({ server }: { server: GameServer }) {
   const navigation = useNavigation();
   const [isEditing, setIsEditing] = useState(false);
+  const isNarrow = useIsNarrow();
   const items = useWatchlists((lists) => lists[server]);
   const { data: prices } = useItemPrices(
     server,
@@ -74,6 +87,7 @@ export function Watchlist({ server }: { server: GameServer }) {
       <ListGroup>
         {items.map(({ itemId, name }) => {
           const overview = prices?.[itemId];
+          const isStacked = isNarrow && (overview?.lowestPrice ?? 0) >= LONG_PRICE;
           return (
             <ListRow
               key={itemId}
@@ -91,11 +105,12 @@ export function Watchlist({ server }: { server: GameServer }) {
                   ? formatListingCount(overview.listingCount)
                   : t('prices.watchlist.notOnSale'))
               }
+              detail={overview && isStacked && <StackedPrice overview={overview} />}
               trailing={
                 isEditing ? (
                   <WatchButton server={server} itemId={itemId} name={name} fill="muted" />
                 ) : (
-                  overview && <PriceTrend overview={overview} />
+                  overview && !isStacked && <PriceTrend overview={overview} />
                 )
               }
               onPress={
