@@ -9,7 +9,7 @@ import { JobSheet } from '@/components/planner/JobSheet';
 import { LevelSheet } from '@/components/planner/LevelSheet';
 import { PointCounters } from '@/components/planner/PointCounters';
 import { SkillTreeView } from '@/components/planner/SkillTreeView';
-import { useIsCompact } from '@/components/planner/useIsCompact';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { SaveNameSheet } from '@/components/saves/SaveNameSheet';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -54,7 +54,7 @@ export function BuildEditor({ trees, initialDraft }: BuildEditorProps) {
     store,
     useShallow(selectFrame),
   );
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   const { shareSheet } = useServices();
   const { putSave } = useSaveActions('skillBuild');
   const [openSheet, setOpenSheet] = useState<'job' | 'levels' | 'import' | 'name' | null>(null);
@@ -109,7 +109,7 @@ export function BuildEditor({ trees, initialDraft }: BuildEditorProps) {
               onPress={() => setOpenSheet('job')}
             />
             <Chip
-              label={isCompact ? `${baseLevel}/${jobLevel}` : levels}
+              label={isNarrow ? `${baseLevel}/${jobLevel}` : levels}
               accessibilityLabel={levels}
               onPress={() => setOpenSheet('levels')}
             />

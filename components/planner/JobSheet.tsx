@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { JobTile } from '@/components/planner/JobTile';
+import { FittedText } from '@/components/ui/FittedText';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { SkillTree } from '@/lib/catalog/types';
 import { t } from '@/lib/i18n';
@@ -35,7 +35,7 @@ export function JobSheet({ trees, selectedTree, onSelect, onClose }: JobSheetPro
       >
         <JobTile tree={tree} />
         {/* A single word shrinks to fit, where a second line would split it. */}
-        <Text
+        <FittedText
           variant="smallLabel"
           numberOfLines={name.includes(' ') ? 2 : 1}
           adjustsFontSizeToFit
@@ -43,7 +43,7 @@ export function JobSheet({ trees, selectedTree, onSelect, onClose }: JobSheetPro
           className="text-center"
         >
           {name}
-        </Text>
+        </FittedText>
       </Touchable>
     );
   }

@@ -18,7 +18,7 @@ interface LevelSheetProps {
   onClose: () => void;
 }
 
-const MAX_PRESET_COUNT = 6;
+const MAX_PRESET_COUNT = 5;
 
 /** Returns `max` and the round levels just below it, ascending. */
 function listPresetLevels({ min, max }: LevelRange): number[] {

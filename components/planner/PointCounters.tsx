@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Text } from '@/components/ui/Text';
+import { FittedText } from '@/components/ui/FittedText';
 import { t } from '@/lib/i18n';
 import { formatJobName } from '@/lib/planner/messages';
 import { getPointPools, type PointPool } from '@/lib/planner/pointPools';
@@ -19,7 +19,7 @@ const PointCounter = memo(function PointCounter(props: PointPool & { isOnlyPool:
       className="flex-1 justify-end gap-1"
     >
       <View className="flex-row items-baseline justify-between gap-x-1.5">
-        <Text
+        <FittedText
           variant="label"
           numberOfLines={1}
           adjustsFontSizeToFit
@@ -27,10 +27,10 @@ const PointCounter = memo(function PointCounter(props: PointPool & { isOnlyPool:
           className="shrink"
         >
           {isOnlyPool ? t('planner.skillPoints') : job}
-        </Text>
-        <Text variant="label" color="textMuted" className="shrink-0">
-          <Text variant="title">{usedPoints}</Text> / {totalPoints}
-        </Text>
+        </FittedText>
+        <FittedText variant="label" color="textMuted" className="shrink-0">
+          <FittedText variant="title">{usedPoints}</FittedText> / {totalPoints}
+        </FittedText>
       </View>
       <View className="h-2 overflow-hidden rounded-full bg-surface">
         <View

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SkillGlyph } from '@/components/planner/SkillGlyph';
-import { useIsCompact } from '@/components/planner/useIsCompact';
+import { useIsNarrow } from '@/components/ui/useIsNarrow';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -19,19 +19,19 @@ import type { BuildEditorState, BuildEditorStore } from '@/stores/buildEditor';
 
 interface PanelPartProps {
   editor: BuildEditorHandle;
-  isCompact: boolean;
+  isNarrow: boolean;
 }
 
 const selectIsLocked = (state: BuildEditorState) => state.missingPrerequisites.length > 0;
 
-function SkillSummary({ editor: { store }, isCompact }: PanelPartProps) {
+function SkillSummary({ editor: { store }, isNarrow }: PanelPartProps) {
   const skill = useStore(store, ({ selectedSkill }) => selectedSkill);
   const state = useStore(store, ({ tree, build }) => skill && getSkillState(tree, build, skill));
-  const hasDescription = useStore(store, ({ refusal }) => !(isCompact && refusal));
+  const hasDescription = useStore(store, ({ refusal }) => !(isNarrow && refusal));
   if (!skill || !state) return null;
   return (
     <>
-      {!isCompact && <SkillGlyph icon={skill.icon} state={state} size={48} />}
+      {!isNarrow && <SkillGlyph icon={skill.icon} state={state} size={48} />}
       <View className="flex-1">
         <Text role="heading" variant="heading">
           {skill.name}
@@ -78,10 +78,10 @@ function SkillLevel({ store, skill }: { store: BuildEditorStore; skill: TreeSkil
   );
 }
 
-function LevelButtons({ editor: { store, applyAction }, isCompact }: PanelPartProps) {
+function LevelButtons({ editor: { store, applyAction }, isNarrow }: PanelPartProps) {
   const skill = useStore(store, (state) => state.selectedSkill);
   const isLocked = useStore(store, selectIsLocked);
-  if (!skill || (isCompact && isLocked)) return null;
+  if (!skill || (isNarrow && isLocked)) return null;
   return (
     <View className="flex-row items-center gap-1">
       <IconButton
@@ -101,7 +101,7 @@ function LevelButtons({ editor: { store, applyAction }, isCompact }: PanelPartPr
   );
 }
 
-function PrerequisitesButtonOrBadge({ editor, isCompact }: PanelPartProps) {
+function PrerequisitesButtonOrBadge({ editor, isNarrow }: PanelPartProps) {
   const { store, applyAction } = editor;
   const lockedSkill = useStore(store, (state) => selectIsLocked(state) && state.selectedSkill);
   const cost = useStore(store, (state) =>
@@ -112,7 +112,7 @@ function PrerequisitesButtonOrBadge({ editor, isCompact }: PanelPartProps) {
   if (lockedSkill) {
     return (
       <Button
-        isCompact
+        isNarrow
         variant="outline"
         label={t('planner.addPrerequisites', { cost })}
         onPress={() => applyAction({ type: 'addPrerequisites', skill: lockedSkill })}
@@ -121,7 +121,7 @@ function PrerequisitesButtonOrBadge({ editor, isCompact }: PanelPartProps) {
     );
   }
   if (isQuest) {
-    const icon = isCompact ? undefined : 'star';
+    const icon = isNarrow ? undefined : 'star';
     return <Badge tone="warning" icon={icon} label={t('planner.questSkill')} />;
   }
   return <Badge tone="muted" label={t('planner.maxLevel', { level: maxLevel })} />;
@@ -133,7 +133,7 @@ function PrerequisitesButtonOrBadge({ editor, isCompact }: PanelPartProps) {
  */
 export function SkillPanel({ editor }: { editor: BuildEditorHandle }) {
   // On a narrow screen the panel would cover the grid, so it drops what the state does not need.
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   return (
     <View
       role="region"
@@ -142,7 +142,7 @@ export function SkillPanel({ editor }: { editor: BuildEditorHandle }) {
       style={SHADOWS.bottomBar}
     >
       <View className="flex-row items-center gap-3">
-        <SkillSummary editor={editor} isCompact={isCompact} />
+        <SkillSummary editor={editor} isNarrow={isNarrow} />
         <View className="-mx-2 -mt-2 self-start">
           <IconButton
             icon="close"
@@ -155,9 +155,9 @@ export function SkillPanel({ editor }: { editor: BuildEditorHandle }) {
       </View>
       <SkillNotices editor={editor} />
       <View className="flex-row items-center gap-3">
-        <LevelButtons editor={editor} isCompact={isCompact} />
+        <LevelButtons editor={editor} isNarrow={isNarrow} />
         <View className="flex-1 flex-row justify-end">
-          <PrerequisitesButtonOrBadge editor={editor} isCompact={isCompact} />
+          <PrerequisitesButtonOrBadge editor={editor} isNarrow={isNarrow} />
         </View>
       </View>
     </View>

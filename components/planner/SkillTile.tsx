@@ -4,8 +4,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { SkillGlyph } from '@/components/planner/SkillGlyph';
+import { FittedText } from '@/components/ui/FittedText';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { MAX_FONT_SCALE } from '@/components/ui/Text';
 import type { BuildEditorHandle } from '@/hooks/useBuildEditor';
 import { t } from '@/lib/i18n';
 import { getSkillLevel } from '@/lib/planner/build';
@@ -13,8 +14,6 @@ import { getCellOrigin, type GridMetrics } from '@/lib/planner/edgeRouting';
 import { getSkillState } from '@/lib/planner/prerequisites';
 import type { SkillNode } from '@/lib/planner/treeLayout';
 import { isSkillRequired } from '@/stores/buildEditor';
-
-const MAX_TILE_FONT_SCALE = 1.3;
 
 const GLYPH_SIZE = 56;
 const LONG_PRESS_MS = 400;
@@ -24,7 +23,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 export function getTileHeight(fontScale: number): number {
   // The level badge's overhang and two lines of label grow with the font.
-  return GLYPH_SIZE + Math.ceil(42 * Math.min(fontScale, MAX_TILE_FONT_SCALE));
+  return GLYPH_SIZE + Math.ceil(42 * Math.min(fontScale, MAX_FONT_SCALE));
 }
 
 interface LevelBadgeProps {
@@ -41,9 +40,9 @@ const LevelBadge = memo(function LevelBadge({ level, maxLevel, isLocked }: Level
       className={`-mt-3 flex-row items-center gap-0.5 rounded-full border px-1.5 py-px ${hasLevels ? 'border-text bg-text' : 'border-border bg-surface'}`}
     >
       {isLocked && <Icon name="lock-closed" size={9} color={color} />}
-      <Text variant="tab" color={color} maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+      <FittedText variant="tab" color={color}>
         {level}/{maxLevel}
-      </Text>
+      </FittedText>
     </View>
   );
 });
@@ -57,17 +56,16 @@ interface TileLabelProps {
 /** It is opaque, to hide the line that leaves the tile behind it. */
 const TileLabel = memo(function TileLabel({ name, cellWidth, isLocked }: TileLabelProps) {
   return (
-    <Text
+    <FittedText
       variant={cellWidth < MIN_WIDTH_OF_LARGE_LABEL ? 'tab' : 'smallLabel'}
       color={isLocked ? 'textMuted' : 'text'}
       numberOfLines={2}
       adjustsFontSizeToFit
       minimumFontScale={0.8}
-      maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
       className="bg-surface py-0.5 text-center"
     >
       {name}
-    </Text>
+    </FittedText>
   );
 });
 
