@@ -17,11 +17,24 @@ interface ApiClientOptions {
   onAvailability: (isAvailable: boolean) => void;
 }
 
+/**
+ * `fetch` resolves on the headers, so a body that is read later has no timeout. On Android,
+ * `text()` stays pending after an abort or a lost connection, hence the abort listener.
+ */
+async function bufferResponse(response: Response, signal: AbortSignal): Promise<Response> {
+  const body = await new Promise<string>((resolve, reject) => {
+    signal.addEventListener('abort', () => reject(signal.reason));
+    response.text().then(resolve, reject);
+  });
+  return new Response(body || null, { status: response.status, headers: response.headers });
+}
+
 async function fetchWithTimeout(request: Request): Promise<Response> {
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+  const signal = AbortSignal.any([request.signal, timeout.signal]);
   try {
-    return await fetch(request, { signal: AbortSignal.any([request.signal, timeout.signal]) });
+    return await bufferResponse(await fetch(request, { signal }), signal);
   } catch (error) {
     if (request.signal.aborted) throw error;
     const code = timeout.signal.aborted ? 'timeout' : 'network';

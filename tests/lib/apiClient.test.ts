@@ -68,3 +68,28 @@ it('rounds the wait of a rate limit up', () => {
 
   expect(getErrorMessage(error)).toBe('Too many requests. Try again in 2 min.');
 });
+
+describe('after the headers have arrived', () => {
+  function setUpClientWithBody(readBody: () => Promise<string>) {
+    const { getHealth } = setUpClient();
+    globalThis.fetch = async () => Object.assign(new Response('{}'), { text: readBody });
+    return getHealth;
+  }
+
+  it('times out when the body stalls', async () => {
+    jest.useFakeTimers();
+    const getHealth = setUpClientWithBody(() => new Promise(() => {}));
+    const onFailure = jest.fn();
+
+    getHealth().catch(onFailure);
+    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+    expect(onFailure.mock.calls).toMatchObject([[{ code: 'timeout' }]]);
+  });
+
+  it('reports a network error when the connection drops', async () => {
+    const getHealth = setUpClientWithBody(() => Promise.reject(new Error('Connection reset')));
+
+    await expect(getHealth()).rejects.toMatchObject({ code: 'network' });
+  });
+});
