@@ -8,6 +8,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
+import { hasErrorCode } from '@/lib/api/errors';
 import { version } from '@/package.json';
 
 const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
@@ -60,7 +61,10 @@ export const PERSIST_OPTIONS: Omit<PersistQueryClientOptions, 'queryClient'> = {
   // Another app version may expect other response shapes.
   buster: version,
   dehydrateOptions: {
-    shouldDehydrateQuery: (query) =>
-      query.state.data !== undefined && query.meta?.persist !== false,
+    // Content that was deleted or hidden must not return after an offline restart.
+    shouldDehydrateQuery: ({ state, meta }) =>
+      state.data !== undefined &&
+      !hasErrorCode(state.error, 'not_found') &&
+      meta?.persist !== false,
   },
 };
