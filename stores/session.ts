@@ -41,8 +41,12 @@ export async function restoreSession(tokenStore: TokenStore): Promise<void> {
 }
 
 export async function startSession(tokenStore: TokenStore, session: Session): Promise<void> {
-  await tokenStore.setToken(session.token);
-  await AsyncStorage.setItem(USER_ID_KEY, session.userId);
+  try {
+    await tokenStore.setToken(session.token);
+    await AsyncStorage.setItem(USER_ID_KEY, session.userId);
+  } catch {
+    // The sign-in code is already spent, so with full storage the session lasts until a restart.
+  }
   useSessionStore.setState({ session });
 }
 

@@ -1,5 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { ApiError } from '@/lib/api/errors';
-import { endSession, revokeSession, sessionEndEmitter, startSession } from '@/stores/session';
+import {
+  endSession,
+  getSessionToken,
+  revokeSession,
+  sessionEndEmitter,
+  startSession,
+} from '@/stores/session';
 
 const tokenStore = { getToken: jest.fn(), setToken: jest.fn(), deleteToken: jest.fn() };
 let reasons: string[];
@@ -34,4 +42,13 @@ it('keeps the session when the request fails', async () => {
 
   await expect(signOut).rejects.toMatchObject({ status: 500 });
   expect(reasons).toEqual([]);
+});
+
+it('starts a session although the storage is full', async () => {
+  await endSession(tokenStore, 'signedOut');
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+  await startSession(tokenStore, { token: 'token-2', userId: 'user-2' });
+
+  expect(getSessionToken()).toBe('token-2');
 });
