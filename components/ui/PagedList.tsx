@@ -8,7 +8,7 @@ import { ErrorState } from '@/components/ui/EmptyState';
 import { OfflineChip } from '@/components/ui/OfflineChip';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
-import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
+import { getErrorMessage } from '@/lib/api/errors';
 import { flattenPages, type Page } from '@/lib/api/paging';
 import { t } from '@/lib/i18n';
 
@@ -26,6 +26,7 @@ interface PagedListProps<Item> extends Pick<
   emptyState: ReactElement;
   /** Rows that stay up while `query` has no data of its own. */
   fallbackData?: InfiniteData<Page<Item>>;
+  /** Names a failure that is no outage, so cached rows then get no Offline chip. */
   errorTitle?: string;
   header?: ReactNode;
   skeletonRow?: ReactNode;
@@ -54,8 +55,7 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
   } = props;
   const data = query.data ?? fallbackData;
   const items = useMemo(() => flattenPages(data, getKey), [data, getKey]);
-  const hasFailedRefresh =
-    query.isError && !query.isFetchNextPageError && !hasErrorCode(query.error, 'timeout');
+  const hasFailedRefresh = query.isError && !query.isFetchNextPageError && !errorTitle;
   const refreshControl = useRefreshControl(onRefresh);
 
   const renderItem = useCallback<ListRenderItem<Item>>(

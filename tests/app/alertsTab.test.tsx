@@ -1,6 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { AlertsScreen } from '@/app/alerts/AlertsScreen';
+import { REQUEST_TIMEOUT_MS } from '@/lib/api/client';
 import { usePreferences } from '@/stores/preferences';
 import { usePushPermissionStore } from '@/stores/pushPermission';
 import { buildEvent, buildRule, createPushGateway } from '@/tests/support/alerts';
@@ -73,6 +74,18 @@ describe('rules', () => {
 });
 
 describe('Inbox', () => {
+  it('marks the cached events as offline when their refetch times out', async () => {
+    renderScreen(AlertsScreen, INBOX);
+    await screen.findByText('Poring Card');
+    await userEvent.press(screen.getByRole('tab', { name: 'Rules' }));
+    api.delayMs = 60_000;
+
+    await userEvent.press(screen.getByRole('tab', { name: /^Inbox/ }));
+    await act(() => jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS));
+
+    expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  });
+
   it('clears the unread count with "Mark all read"', async () => {
     api.routes['POST /alert-events/mark-all-read'] = () =>
       (api.routes['GET /alert-events/unread-count'] = { count: 0 });
