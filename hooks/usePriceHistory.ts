@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { hashKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from '@/hooks/useServices';
 import { unwrapResponse, type Schemas } from '@/lib/api/client';
@@ -15,12 +15,17 @@ export function usePriceHistory(
 ): UseQueryResult<PriceHistory> {
   const api = useApi();
   const params = { path: { item_id: itemId }, query };
+  const variantKey = ['market', query.server, 'history', itemId, query.refine, query.hasCards];
   return useQuery({
-    queryKey: ['market', query.server, 'history', itemId, query],
+    queryKey: [...variantKey, query.days],
     queryFn: async ({ signal }) => ({
       ...(await unwrapResponse(api.GET('/items/{item_id}/history', { params, signal }))),
       days: query.days,
     }),
-    placeholderData: keepPreviousData,
+    // The chart stays up while another period loads, but never under another variant's label.
+    placeholderData: (data, previousQuery) =>
+      previousQuery && hashKey(previousQuery.queryKey.slice(0, -1)) === hashKey(variantKey)
+        ? data
+        : undefined,
   });
 }

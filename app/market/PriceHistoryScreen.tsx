@@ -32,13 +32,14 @@ export function PriceHistoryScreen({ route, navigation }: ScreenProps<'PriceHist
   const [loadedHistory, setLoadedHistory] = useState(query.data);
   if (query.data && query.data !== loadedHistory) setLoadedHistory(query.data);
   const item = loadedHistory?.item;
+  const headerHistory = query.data ?? (loadedHistory && { ...loadedHistory, points: [] });
   const chartHistory = query.data && query.data.points.length >= MIN_CHART_POINTS && query.data;
 
   return (
     <Screen
       title={t('market.history.title')}
       actions={item && <WatchButton server={server} itemId={itemId} name={item.name} />}
-      header={query.data && <HistoryHeader history={query.data} server={server} />}
+      header={headerHistory && <HistoryHeader history={headerHistory} server={server} />}
       footer={
         item && (
           <>

@@ -5,7 +5,7 @@ import { PriceHistoryScreen } from '@/app/market/PriceHistoryScreen';
 import { useWatchlists } from '@/stores/watchlist';
 import { installFakeApi } from '@/tests/support/fakeApi';
 import { buildListing } from '@/tests/support/listings';
-import { renderScreen } from '@/tests/support/renderScreen';
+import { renderScreen, waitForPendingUpdates } from '@/tests/support/renderScreen';
 
 const KATANA = { server: 'RoZ', itemId: 1117, itemName: 'Katana', refine: 7, slots: 4 } as const;
 
@@ -87,4 +87,29 @@ it('says "Not enough data" for a history of one point', async () => {
   renderScreen(PriceHistoryScreen, { params: { server: 'RO', itemId: 1117 } });
 
   expect(await screen.findByText('Not enough data')).toBeOnTheScreen();
+});
+
+it("shows no price of the previous variant while another's history loads", async () => {
+  const history = {
+    item: { itemId: 1117, name: 'Katana', category: 'weapon', icon: 'katana', slots: 4 },
+    today: '2027-01-10',
+    points: [{ date: '2027-01-10', min: 10_000, median: 11_000, max: 12_000, count: 2 }],
+    variants: [0, 7].map((refine) => ({ refine, hasCards: false })),
+    referencePrice: null,
+  };
+  let sendReply: (reply: object) => void;
+  installFakeApi({
+    'GET /items/1117/history': ({ query }) =>
+      query.refine === '0' ? history : new Promise((resolve) => (sendReply = resolve)),
+  });
+  renderScreen(PriceHistoryScreen, { params: { server: 'RO', itemId: 1117 } });
+  await screen.findByText(/11,000/);
+
+  await userEvent.press(screen.getByRole('button', { name: /\+0/ }));
+  await userEvent.press(screen.getByRole('radio', { name: /\+7/ }));
+  await waitForPendingUpdates();
+
+  expect(screen.queryByText(/11,000/)).toBeNull();
+  sendReply!({ ...history, points: [] });
+  await screen.findByText('Not enough data');
 });
