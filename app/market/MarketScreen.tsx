@@ -23,6 +23,7 @@ import { formatItemName } from '@/lib/market/listingText';
 import {
   getSearchTextError,
   listActiveFilters,
+  replaceSearchName,
   type ListingSort,
   type SearchFilters,
 } from '@/lib/market/searchFilters';
@@ -67,6 +68,8 @@ export function MarketScreen() {
     updateSearch({ text: newText, item: undefined });
   }
 
+  const submitName = (name: string) => submitText(replaceSearchName(text, name));
+
   function createAlert(): void {
     const { maxPrice, minRefine } = filters;
     openAlertEditor({
@@ -97,7 +100,7 @@ export function MarketScreen() {
       />
       {isSearching ? (
         <View className="-my-1">
-          {isTyping && <SuggestionChips server={server} text={text} onSelect={submitText} />}
+          {isTyping && <SuggestionChips server={server} text={text} onSelect={submitName} />}
           <FilterBar
             filters={filters}
             sort={sort ?? 'price'}
@@ -172,7 +175,7 @@ export function MarketScreen() {
           sort: sort ?? 'price',
           ...filters,
         }}
-        onSearch={submitText}
+        onSearch={submitName}
         onCreateAlert={onCreateAlert}
         onClearFilters={
           hasFilters ? () => updateSearch({ filters: {}, category: undefined }) : undefined

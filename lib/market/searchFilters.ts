@@ -1,10 +1,12 @@
 import type { Schemas } from '@/lib/api/client';
 import { t } from '@/lib/i18n';
+import { splitRefine } from '@/lib/market/refine';
 import { formatPrice } from '@/lib/numberFormat';
 import { countCharacters } from '@/lib/text';
 
 export const MAX_REFINE = 20;
 const MAX_SEARCH_LENGTH = 100;
+const SLOT_COUNT_PATTERN = /\[[0-4]\]/;
 
 export type ListingSort = Schemas['ListingSort'];
 
@@ -53,4 +55,12 @@ export function listActiveFilters(filters: SearchFilters): ActiveFilter[] {
 export function getSearchTextError(text: string): string | undefined {
   if (countCharacters(text) <= MAX_SEARCH_LENGTH) return undefined;
   return t('market.queryTooLong', { count: MAX_SEARCH_LENGTH });
+}
+
+/** Replaces the name in search text such as "+7 kat [4]", and keeps its refine and slot count. */
+export function replaceSearchName(text: string, name: string): string {
+  const { refine, name: typedName } = splitRefine(text);
+  const refineText = refine !== undefined && refine <= MAX_REFINE && `+${refine}`;
+  const slotsText = SLOT_COUNT_PATTERN.exec(typedName)?.[0];
+  return [refineText, name, slotsText].filter(Boolean).join(' ');
 }

@@ -182,3 +182,30 @@ it('loads the deals again from their error banner', async () => {
 
   expect(screen.getByText('Oridecon')).toBeOnTheScreen();
 });
+
+it('keeps a typed refine and slot count when a suggestion is chosen', async () => {
+  const { api } = await renderSearch();
+  api.routes['GET /market/suggestions'] = {
+    items: [{ itemId: 1117, name: 'Katana', icon: 'katana', category: 'weapon', slots: 4 }],
+  };
+  await search('+7 kat [4]');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Katana' }));
+  await advanceTime();
+
+  expect(screen.getByDisplayValue('+7 Katana [4]')).toBeOnTheScreen();
+});
+
+it.each([
+  ['+7 katanna', '+7 Katana'],
+  ['+25 katana', 'Katana'],
+])('corrects the spelling of %s to %s', async (text, expectedText) => {
+  const { pages } = await renderSearch();
+  pages[text] = buildSearchPage([], { didYouMean: 'Katana' });
+  await search(text);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Did you mean Katana?' }));
+  await advanceTime();
+
+  expect(screen.getByDisplayValue(expectedText)).toBeOnTheScreen();
+});
