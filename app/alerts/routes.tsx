@@ -3,6 +3,12 @@ import { AlertEventScreen } from '@/app/alerts/AlertEventScreen';
 import { Stack, type ScreenPaths } from '@/app/navigation/stack';
 import { ALERT_TYPES, type AlertConditions } from '@/lib/alerts/types';
 import { parseGameServer } from '@/lib/gameServer';
+import {
+  parseItemIdParameter,
+  parsePercentParameter,
+  parsePriceParameter,
+  parseRefineParameter,
+} from '@/lib/linkParameters';
 
 export type AlertsParamList = {
   /** Edits the rule `ruleId`, or starts a new one from the given conditions. */
@@ -27,10 +33,10 @@ export const ALERTS_PATHS: ScreenPaths = {
     parse: {
       type: (text) => ALERT_TYPES.find((type) => type === text),
       server: parseGameServer,
-      itemId: Number,
-      maxPrice: Number,
-      minRefine: Number,
-      minDiscountPercent: Number,
+      itemId: parseItemIdParameter,
+      maxPrice: parsePriceParameter,
+      minRefine: parseRefineParameter,
+      minDiscountPercent: parsePercentParameter,
     },
   },
   AlertEvent: 'alerts/events/:eventId',

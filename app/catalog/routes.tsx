@@ -2,6 +2,7 @@ import { ItemScreen } from '@/app/catalog/ItemScreen';
 import { MonsterScreen } from '@/app/catalog/MonsterScreen';
 import { Stack, type ScreenPaths } from '@/app/navigation/stack';
 import { parseGameServer, type GameServer } from '@/lib/gameServer';
+import { ITEM_ID_SEGMENT } from '@/lib/linkParameters';
 
 export type CatalogParamList = {
   Item: { itemId: number; name?: string; server?: GameServer };
@@ -16,6 +17,6 @@ export const catalogScreens = (
 );
 
 export const CATALOG_PATHS: ScreenPaths = {
-  Item: { path: 'items/:itemId', parse: { itemId: Number, server: parseGameServer } },
+  Item: { path: `items/${ITEM_ID_SEGMENT}`, parse: { itemId: Number, server: parseGameServer } },
   Monster: { path: 'monsters/:monsterId', parse: { monsterId: Number } },
 };

@@ -3,6 +3,7 @@ import { ListingScreen } from '@/app/market/ListingScreen';
 import { PriceHistoryScreen } from '@/app/market/PriceHistoryScreen';
 import { Stack, type ScreenPaths } from '@/app/navigation/stack';
 import type { GameServer } from '@/lib/gameServer';
+import { ITEM_ID_SEGMENT, parseRefineParameter } from '@/lib/linkParameters';
 
 export type MarketParamList = {
   Listing: { server: GameServer; listingId: string };
@@ -21,11 +22,11 @@ export const marketScreens = (
 export const MARKET_PATHS: ScreenPaths = {
   Listing: 'market/:server(RO|RoZ)/listings/:listingId',
   ItemListings: {
-    path: 'market/:server(RO|RoZ)/items/:itemId',
-    parse: { itemId: Number, refine: Number },
+    path: `market/:server(RO|RoZ)/items/${ITEM_ID_SEGMENT}`,
+    parse: { itemId: Number, refine: parseRefineParameter },
   },
   PriceHistory: {
-    path: 'market/:server(RO|RoZ)/items/:itemId/history',
-    parse: { itemId: Number, refine: Number, hasCards: (value) => value === 'true' },
+    path: `market/:server(RO|RoZ)/items/${ITEM_ID_SEGMENT}/history`,
+    parse: { itemId: Number, refine: parseRefineParameter, hasCards: (value) => value === 'true' },
   },
 };

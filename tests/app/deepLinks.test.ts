@@ -1,11 +1,12 @@
 import { getStateFromPath } from '@react-navigation/native';
 
+import { ALERTS_PATHS } from '@/app/alerts/routes';
 import { CATALOG_PATHS } from '@/app/catalog/routes';
 import { MARKET_PATHS } from '@/app/market/routes';
 import { PRICES_PATHS } from '@/app/prices/routes';
 
 function getLinkedRoute(path: string) {
-  const screens = { ...CATALOG_PATHS, ...MARKET_PATHS, ...PRICES_PATHS };
+  const screens = { ...ALERTS_PATHS, ...CATALOG_PATHS, ...MARKET_PATHS, ...PRICES_PATHS };
   return getStateFromPath(path, { screens })?.routes[0];
 }
 
@@ -23,4 +24,22 @@ it('opens no market screen for an unknown server', () => {
 
 it('opens an item without its unknown server', () => {
   expect(getLinkedRoute('items/985?server=iRO')?.params).toEqual({ itemId: 985 });
+});
+
+it.each([
+  'items/abc',
+  'items/0',
+  'items/99999999999',
+  'market/RO/items/1.5',
+  'market/RO/items/abc/history',
+])('opens no screen for the invalid item id in %s', (path) => {
+  expect(getLinkedRoute(path)).toBeUndefined();
+});
+
+it.each([
+  ['market/RO/items/985?refine=x', { server: 'RO', itemId: 985 }],
+  ['market/RO/items/985/history?refine=99', { server: 'RO', itemId: 985 }],
+  ['alerts/editor?itemId=x&maxPrice=-5&minRefine=7&minDiscountPercent=100', { minRefine: 7 }],
+])('opens %s without its invalid numbers', (path, expectedParams) => {
+  expect(getLinkedRoute(path)?.params).toEqual(expectedParams);
 });

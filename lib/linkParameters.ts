@@ -1,0 +1,23 @@
+/** The numbers in deep links, which are held to the ranges that the API accepts. */
+
+import { MAX_REFINE } from '@/lib/market/searchFilters';
+import { MAX_PRICE } from '@/lib/priceParser';
+
+const MAX_ITEM_ID = 999_999_999;
+const MAX_PERCENT = 99;
+
+/** A path segment. A link with any other item id opens no screen. */
+export const ITEM_ID_SEGMENT = ':itemId([1-9]\\d{0,8})';
+
+/** The parser returns undefined, which omits the parameter, for any other text. */
+function createIntegerParser(min: number, max: number): (text: string) => number | undefined {
+  return (text) => {
+    const value = Number(text);
+    return /^\d+$/.test(text) && value >= min && value <= max ? value : undefined;
+  };
+}
+
+export const parseItemIdParameter = createIntegerParser(1, MAX_ITEM_ID);
+export const parsePercentParameter = createIntegerParser(1, MAX_PERCENT);
+export const parsePriceParameter = createIntegerParser(1, MAX_PRICE);
+export const parseRefineParameter = createIntegerParser(0, MAX_REFINE);
