@@ -1,7 +1,7 @@
 /** Skill builds and outfits. Screens read and write the device; `useSaveSync` follows behind. */
 
 import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 
 import { getAccountQueryKey } from '@/hooks/useAccountScope';
 import { useApi } from '@/hooks/useServices';
@@ -56,8 +56,10 @@ export function useInitialSave<Kind extends SaveKind>(
   id: string | undefined,
 ): UseQueryResult<Save<Kind> | null> {
   const userId = useUserId();
+  // An editor that mounts again for another account must not find the previous one's result.
+  const editorId = useId();
   return useQuery({
-    queryKey: ['initialSave', kind, id],
+    queryKey: ['initialSave', editorId, kind, id],
     queryFn: async () => {
       const { saves } = await listLocalSaves(getScope(userId, kind));
       return saves.find((save) => save.id === id) ?? null;

@@ -18,6 +18,8 @@ export const accountScreens = (
     <Stack.Screen
       name="SignIn"
       component={SignInScreen}
+      // It changes the account, so it must outlive that change.
+      layout={({ children }) => children}
       options={{ animation: 'slide_from_bottom' }}
     />
     <Stack.Screen name="Account" component={AccountScreen} />

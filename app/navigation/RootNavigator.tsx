@@ -6,7 +6,7 @@ import {
   type LinkingOptions,
   type Theme,
 } from '@react-navigation/native';
-import { Fragment, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { ACCOUNT_PATHS, accountScreens } from '@/app/account/routes';
 import { ALERTS_PATHS, alertsScreens } from '@/app/alerts/routes';
@@ -18,6 +18,7 @@ import { OUTFITS_PATHS, outfitsScreens } from '@/app/outfits/routes';
 import { PLANNER_PATHS, plannerScreens } from '@/app/planner/routes';
 import { PRICES_PATHS, pricesScreens } from '@/app/prices/routes';
 import { RECRUITMENT_PATHS, recruitmentScreens } from '@/app/recruitment/routes';
+import { AccountBoundary } from '@/app/navigation/AccountBoundary';
 import { HomeTabs } from '@/app/navigation/HomeTabs';
 import { Stack, type RootStackParamList } from '@/app/navigation/stack';
 import { FONT_FAMILIES, THEME_COLORS } from '@/constants/theme';
@@ -104,7 +105,9 @@ export function RootNavigator({ ignoresLaunchLink, children }: RootNavigatorProp
         // From iOS 26 any rightward drag goes back, also one on the chart or the outfit preview.
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         // `t` is not reactive, so a change of language mounts each screen's content again.
-        screenLayout={({ children: screen }) => <Fragment key={locale}>{screen}</Fragment>}
+        screenLayout={({ children: screen }) => (
+          <AccountBoundary key={locale}>{screen}</AccountBoundary>
+        )}
       >
         {/* Home mounts each tab again itself, which keeps the selected one. */}
         <Stack.Screen name="Home" component={HomeTabs} layout={({ children: tabs }) => tabs} />

@@ -128,3 +128,37 @@ test('a change of language keeps the selected tab', async ({ page }) => {
   await expect(page.getByRole('tab', { name: '도구', selected: true })).toBeVisible();
   await expect(page.getByRole('heading', { name: '도구' })).toBeVisible();
 });
+
+test('an open alert is hidden from another account that signs in after an expiry', async ({
+  page,
+}) => {
+  const user = await createUser();
+  const rule = await createRule(user, { keyword: 'Ghostring Card' });
+  await storeSession(page, user);
+  await page.goto(`/alerts/editor?ruleId=${rule.id}`);
+  await expect(page.getByLabel('Keyword')).toHaveValue('Ghostring Card');
+
+  await unwrapResponse(user.api.DELETE('/auth/tokens/current'));
+  await signInThroughScreen(page);
+
+  await expect(page.getByRole('heading', { name: 'Edit alert' })).toBeVisible();
+  await expect(page.getByLabel('Keyword')).toBeHidden();
+});
+
+test('an open build is hidden from another account that signs in after an expiry', async ({
+  page,
+}) => {
+  const user = await createUser();
+  await storeSession(page, user);
+  await page.goto('/skill-simulator');
+  await tapSkill(page, 'Bash');
+  await saveNewBuild(page, 'Siege build');
+  await page.goto('/skill-builds');
+  await page.getByRole('button', { name: /^Siege build/ }).click();
+  await expect(page.getByRole('heading', { name: 'Siege build' })).toBeVisible();
+
+  await unwrapResponse(user.api.DELETE('/auth/tokens/current'));
+  await signInThroughScreen(page);
+
+  await expect(page.getByText('This build cannot be opened')).toBeVisible();
+});
