@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   queryOptions,
   useInfiniteQuery,
@@ -5,28 +6,37 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
 
-import { useAccountScope } from '@/hooks/useAccountScope';
+import { getAccountQueryKey } from '@/hooks/useAccountScope';
 import { useRefreshAlertRules } from '@/hooks/useAlertRules';
 import { useApi } from '@/hooks/useServices';
 import { unwrapResponse } from '@/lib/api/client';
 import { CURSOR_PAGING } from '@/lib/api/paging';
+import { useUserId } from '@/stores/session';
 
 function useEventScope() {
-  const { accountKey, isSignedIn } = useAccountScope();
-  return { api: useApi(), eventsKey: [...accountKey, 'alertEvents'], isSignedIn };
+  const userId = useUserId();
+  const eventsKey = useMemo(() => [...getAccountQueryKey(userId), 'alertEvents'], [userId]);
+  return { api: useApi(), eventsKey, isSignedIn: userId !== null };
 }
 
 export function useAlertEvents() {
   const { api, eventsKey, isSignedIn } = useEventScope();
+  const queryClient = useQueryClient();
+  // The Inbox is the source of truth when a push is lost, so it loads with its count on every
+  // opening. Its tab stays mounted while another one shows.
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.invalidateQueries({ queryKey: eventsKey }, { cancelRefetch: false });
+    }, [queryClient, eventsKey]),
+  );
   return useInfiniteQuery({
     ...CURSOR_PAGING,
     queryKey: [...eventsKey, 'list'],
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrapResponse(api.GET('/alert-events', { params: { query: { cursor } }, signal })),
     enabled: isSignedIn,
-    // The Inbox is the source of truth when a push is lost, so it loads on every opening.
-    staleTime: 0,
   });
 }
 
