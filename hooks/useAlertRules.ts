@@ -3,6 +3,7 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 import { useAccountScope } from '@/hooks/useAccountScope';
 import { updatePushPermission } from '@/hooks/usePushRegistration';
 import { useApi, useServices } from '@/hooks/useServices';
+import { DuplicateRuleError, findDuplicateRule } from '@/lib/alerts/duplicateRule';
 import { MAX_STORED_RULES, type AlertConditions } from '@/lib/alerts/types';
 import { unwrapResponse, type Schemas } from '@/lib/api/client';
 import { CURSOR_PAGING } from '@/lib/api/paging';
@@ -38,19 +39,27 @@ function useRuleSaveMutation<Variables>(mutationFn: (variables: Variables) => Pr
       void updatePushPermission(pushGateway);
       return refreshRules();
     },
+    // A duplicate, a deleted rule and a lost reply can each mean that the list is out of date.
+    onError: () => void refreshRules(),
   });
 }
 
-/** Creates a rule, or changes the one with `ruleId`. */
+/** Creates a rule, or changes the one with `ruleId`. It can fail with a `DuplicateRuleError`. */
 export function useSaveAlertRule(ruleId: string | undefined) {
   const api = useApi();
-  return useRuleSaveMutation((body: Schemas['AlertRuleCreate']) =>
-    unwrapResponse(
+  return useRuleSaveMutation(async (body: Schemas['AlertRuleCreate']) => {
+    // The cache lacks a rule whose reply was lost, and one that another phone has just created.
+    const query = { limit: MAX_STORED_RULES };
+    const { items } = await unwrapResponse(api.GET('/alert-rules', { params: { query } }));
+    const otherRules = items.filter(({ id }) => id !== ruleId);
+    const duplicate = findDuplicateRule(otherRules, body);
+    if (duplicate) throw new DuplicateRuleError(duplicate);
+    return unwrapResponse(
       ruleId
         ? api.PATCH('/alert-rules/{rule_id}', { params: { path: { rule_id: ruleId } }, body })
         : api.POST('/alert-rules', { body }),
-    ),
-  );
+    );
+  });
 }
 
 /** Creates all the rules or none. */

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { Keyboard, View, type ScrollView } from 'react-native';
 
 import { AlertTypePicker } from '@/components/alerts/AlertTypePicker';
+import { DuplicateRuleBanner } from '@/components/alerts/DuplicateRuleBanner';
 import { KeywordCard } from '@/components/alerts/KeywordCard';
 import { ListingConditionsCard } from '@/components/alerts/ListingConditionsCard';
 import { MatchCountPanel } from '@/components/alerts/MatchCountPanel';
@@ -16,6 +17,7 @@ import { useDeleteAlertRule, useSaveAlertRule } from '@/hooks/useAlertRules';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
+import { DuplicateRuleError } from '@/lib/alerts/duplicateRule';
 import {
   getPriceError,
   hasValidKeyword,
@@ -106,6 +108,15 @@ export function RuleForm({ ruleId, initialDraft }: RuleFormProps) {
     ? { label: t('alerts.editor.saveDisabled'), onPress: () => submitDraft({ enabled: false }) }
     : undefined;
 
+  function renderSaveError(error: Error) {
+    if (isKeywordRejection(error)) return null;
+    if (error instanceof DuplicateRuleError) {
+      const onEnabled = () => leaveWithToast(t('alerts.editor.duplicateEnabled'));
+      return <DuplicateRuleBanner existingRule={error.existingRule} onEnabled={onEnabled} />;
+    }
+    return <Banner tone="error" message={getErrorMessage(error)} action={saveDisabledAction} />;
+  }
+
   return (
     <Screen
       title={t(ruleId ? 'alerts.editor.editTitle' : 'alerts.editor.newTitle')}
@@ -123,13 +134,7 @@ export function RuleForm({ ruleId, initialDraft }: RuleFormProps) {
       footer={
         <View className="flex-1 gap-2.5">
           <OfflineChip hint={t('alerts.editor.offlineHint')} />
-          {saveRule.isError && !isKeywordRejection(saveRule.error) && (
-            <Banner
-              tone="error"
-              message={getErrorMessage(saveRule.error)}
-              action={saveDisabledAction}
-            />
-          )}
+          {saveRule.isError && renderSaveError(saveRule.error)}
           <Button
             label={t('alerts.editor.save')}
             isLoading={saveRule.isPending}

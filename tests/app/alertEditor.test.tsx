@@ -161,3 +161,50 @@ it('disables Save while offline', async () => {
 
   expect(await screen.findByRole('button', { name: 'Save alert' })).toBeDisabled();
 });
+
+describe('a rule with the conditions of an existing one', () => {
+  const DUPLICATE = { keyword: 'poring  card', server: 'RoZ', maxPrice: 500_000 };
+
+  it('is refused', async () => {
+    renderEditor(DUPLICATE);
+
+    await pressButton('Save alert');
+
+    expect(await screen.findByText('You already have this alert.')).toBeOnTheScreen();
+    expect(getLastBody('POST /alert-rules')).toBeUndefined();
+  });
+
+  it('offers to enable the existing one', async () => {
+    const items = [buildRule({ maxPrice: 500_000, enabled: false })];
+    api.routes['GET /alert-rules'] = { items, nextCursor: null };
+    const { hasGoneBack } = renderEditor(DUPLICATE);
+
+    await pressButton('Save alert');
+    await pressButton('Turn on');
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
+    expect(getLastBody('PATCH /alert-rules/rule-1')).toEqual({ enabled: true });
+  });
+
+  it('is refused on a retry after a lost reply', async () => {
+    api.routes['POST /alert-rules'] = ({ body }) => {
+      api.routes['GET /alert-rules'] = { items: [buildRule(body)], nextCursor: null };
+      return createErrorReply(504, 'service_unavailable');
+    };
+    renderEditor({ type: 'party', keyword: 'Sphinx' });
+    await pressButton('Save alert');
+    await screen.findByText(/having trouble/);
+
+    await pressButton('Save alert');
+
+    expect(await screen.findByText('You already have this alert.')).toBeOnTheScreen();
+  });
+
+  it('is saved when it is the edited rule itself', async () => {
+    renderEditor({ ruleId: 'rule-1' });
+
+    await pressButton('Save alert');
+
+    expect(await screen.findByText('Alert saved')).toBeOnTheScreen();
+  });
+});
