@@ -13,6 +13,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useCreateRecruit } from '@/hooks/useRecruits';
 import { useRequireSignIn } from '@/hooks/useRequireSignIn';
 import { t } from '@/lib/i18n';
+import type { Recruit } from '@/lib/recruitment/recruit';
 import {
   buildRecruitRequest,
   createRecruitForm,
@@ -21,7 +22,7 @@ import {
   type RecruitFormErrors,
 } from '@/lib/recruitment/recruitForm';
 import { createUuid } from '@/lib/uuid';
-import { useSelectedServer } from '@/stores/preferences';
+import { updatePreferences, useSelectedServer } from '@/stores/preferences';
 import { showErrorToast, showToast } from '@/stores/toast';
 
 export function RecruitEditorScreen({ navigation }: ScreenProps<'RecruitEditor'>) {
@@ -41,16 +42,20 @@ export function RecruitEditorScreen({ navigation }: ScreenProps<'RecruitEditor'>
     setErrors(Object.fromEntries(Object.entries(errors).filter(([name]) => !(name in changes))));
   }
 
+  function openRecruit(recruit: Recruit): void {
+    // The list that Back returns to holds only the selected server's recruits.
+    if (recruit.server !== server) {
+      updatePreferences({ server: recruit.server });
+      showToast({ message: t('recruitment.form.serverSwitched', { server: recruit.server }) });
+    }
+    allowLeaving();
+    navigation.replace('RecruitDetail', { recruitId: recruit.id });
+  }
+
   function postRecruit(): void {
     creation.mutate(
       { ...buildRecruitRequest(form), idempotencyKey },
-      {
-        onSuccess: ({ id }) => {
-          allowLeaving();
-          navigation.replace('RecruitDetail', { recruitId: id });
-        },
-        onError: showErrorToast,
-      },
+      { onSuccess: openRecruit, onError: showErrorToast },
     );
   }
 

@@ -4,6 +4,7 @@ import { RecruitDetailScreen } from '@/app/recruitment/RecruitDetailScreen';
 import { RecruitEditorScreen } from '@/app/recruitment/RecruitEditorScreen';
 import { RecruitList } from '@/components/recruitment/RecruitList';
 import { useConnectionStore } from '@/stores/connection';
+import { usePreferences } from '@/stores/preferences';
 import { buildAccount } from '@/tests/support/accounts';
 import { createErrorReply, installFakeApi, type FakeApi } from '@/tests/support/fakeApi';
 import { buildJoinRequest, buildRecruit } from '@/tests/support/recruits';
@@ -85,4 +86,17 @@ it('retries a failed post with the same input and idempotency key', async () => 
   const [firstPost, secondPost] = api.requests.filter(({ route }) => route === 'POST /recruits');
   expect(firstPost?.body.idempotencyKey).toBeDefined();
   expect(secondPost?.body).toEqual(firstPost?.body);
+});
+
+it('selects the server of a recruit that is posted for the other one', async () => {
+  api.routes['POST /recruits'] = { ...OWN_RECRUIT, server: 'RoZ' };
+  renderScreen(RecruitEditorScreen, { isSignedIn: true });
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Sphinx runs');
+  fireEvent.changeText(screen.getByLabelText('Contact character'), 'Kestrel');
+  fireEvent.press(screen.getByRole('tab', { name: 'RoZ' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Post recruitment' }));
+
+  expect(await screen.findByText('Posted. The app now shows RoZ.')).toBeOnTheScreen();
+  expect(usePreferences.getState().server).toBe('RoZ');
 });

@@ -46,6 +46,7 @@ export const recruitment = {
     maxLevel: 'Highest level',
     slots: 'Slots, besides you',
     post: 'Post recruitment',
+    serverSwitched: 'Posted. The app now shows %{server}.',
     lifetime: 'A recruitment closes on its own after 24 hours.',
     offlineHint: 'You can post when you are back online',
     hasErrors: 'Check the fields marked in red.',

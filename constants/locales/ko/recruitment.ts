@@ -46,6 +46,7 @@ export const recruitment = {
     maxLevel: '최고 레벨',
     slots: '모집 인원 (나 제외)',
     post: '모집 올리기',
+    serverSwitched: '모집을 올리고 %{server} 서버로 전환했어요.',
     lifetime: '모집은 24시간 뒤에 자동으로 종료돼요.',
     offlineHint: '다시 연결되면 올릴 수 있어요',
     hasErrors: '빨간색으로 표시된 항목을 확인해 주세요.',
