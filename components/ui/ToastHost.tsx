@@ -7,14 +7,19 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { SHADOWS } from '@/constants/theme';
+import { useFloatingButtonStore } from '@/stores/floatingButton';
 import { hideToast, useToastStore } from '@/stores/toast';
 
 const DURATION_MS = 5000;
 const BOTTOM_BAR_CLEARANCE = 88;
+const TAB_BAR_AND_FLOATING_BUTTON_CLEARANCE = 150;
 
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const clearance = useFloatingButtonStore(({ count }) =>
+    count > 0 ? TAB_BAR_AND_FLOATING_BUTTON_CLEARANCE : BOTTOM_BAR_CLEARANCE,
+  );
 
   useEffect(() => {
     if (!toast) return;
@@ -29,7 +34,7 @@ export function ToastHost() {
     <KeyboardStickyView
       style={[
         styles.container,
-        { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE, pointerEvents: action ? 'auto' : 'none' },
+        { bottom: insets.bottom + clearance, pointerEvents: action ? 'auto' : 'none' },
       ]}
     >
       <View

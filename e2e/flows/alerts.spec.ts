@@ -143,3 +143,34 @@ test('with permission denied, the rule is saved and the Inbox fills live', async
   await page.getByRole('button', { name: 'Inbox, 1 unread' }).click();
   await expect(page.getByRole('button', { name: `Unread, ${keyword}` })).toBeVisible();
 });
+
+test('the Inbox loads on each opening while the socket is silent', async ({ page }) => {
+  const [user, keyword] = [await createUser(), createUniqueName()];
+  await createRule(user, { keyword });
+  await page.routeWebSocket(/\/ws$/, () => {});
+  await storeSession(page, user);
+  await page.goto('/alerts?view=inbox');
+  await expect(page.getByText('Nothing here yet')).toBeVisible();
+  await page.getByRole('tab', { name: 'Tools' }).click();
+  await ingestListing({ itemId: 999_002, itemName: keyword });
+  await expect.poll(() => listEvents(user)).toHaveLength(1);
+
+  await page.getByRole('tab', { name: 'Alerts', exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: '1 unread' })).toBeVisible();
+  await expect(page.getByRole('button', { name: new RegExp(keyword) })).toBeVisible();
+});
+
+test('a toast leaves the floating button uncovered', async ({ page }) => {
+  await openAlerts(page, await createUser());
+  const addButton = page.getByRole('button', { name: 'New alert' });
+  await addButton.click();
+  await page.getByLabel('Keyword').fill(createUniqueName());
+
+  await page.getByRole('button', { name: 'Save alert' }).click();
+
+  await expect(addButton).toBeVisible();
+  const toastBox = await page.getByRole('status').filter({ hasText: 'Alert saved' }).boundingBox();
+  const buttonBox = await addButton.boundingBox();
+  expect(toastBox!.y + toastBox!.height).toBeLessThan(buttonBox!.y);
+});
