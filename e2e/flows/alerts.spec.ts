@@ -155,7 +155,7 @@ test('the Inbox loads on each opening while the socket is silent', async ({ page
   await ingestListing({ itemId: 999_002, itemName: keyword });
   await expect.poll(() => listEvents(user)).toHaveLength(1);
 
-  await page.getByRole('tab', { name: 'Alerts', exact: true }).click();
+  await page.getByRole('button', { name: 'Inbox', exact: true }).click();
 
   await expect(page.getByRole('heading', { name: '1 unread' })).toBeVisible();
   await expect(page.getByRole('button', { name: new RegExp(keyword) })).toBeVisible();
