@@ -51,7 +51,9 @@ export function RuleForm({ ruleId, initialDraft }: RuleFormProps) {
   const scrollRef = useRef<ScrollView>(null);
   const [draft, setDraft] = useState(initialDraft);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const allowLeaving = useDiscardGuard(JSON.stringify(draft) !== JSON.stringify(initialDraft));
+  const hasChanges = JSON.stringify(draft) !== JSON.stringify(initialDraft);
+  // Only this form shows the failure of a save.
+  const allowLeaving = useDiscardGuard(hasChanges || saveRule.isPending);
   const countedConditions = parseDraft(useDebouncedValue(draft));
   const priceError = hasSubmitted ? getPriceError(draft) : undefined;
 

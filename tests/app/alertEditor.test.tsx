@@ -70,6 +70,20 @@ it('withdraws the discard question when a slow save succeeds', async () => {
   expect(screen.queryByText('Discard your changes?')).toBeNull();
 });
 
+it('asks before a prefilled form is left during its save', async () => {
+  let sendReply: (reply: Response) => void;
+  api.routes['POST /alert-rules'] = () => new Promise((resolve) => (sendReply = resolve));
+  renderEditor({ type: 'party', keyword: 'Sphinx' });
+  await pressButton('Save alert');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  await pressButton('Keep editing');
+  await act(async () => sendReply(createErrorReply(503, 'service_unavailable')));
+  await screen.findByText(/having trouble/);
+});
+
 it('asks for notification permission on the first save', async () => {
   const { services, hasGoneBack } = renderEditor({ type: 'party', keyword: 'Sphinx' });
   expect(services.pushGateway.requestPermission).not.toHaveBeenCalled();
