@@ -40,6 +40,7 @@ export function Inbox({ onShowRules }: { onShowRules: () => void }) {
   const query = useAlertEvents();
   const refreshInbox = useRefreshInbox();
   const now = useCurrentTime();
+  const hasEvents = Boolean(query.data?.pages[0]?.items.length);
   const renderRow = useCallback((event: AlertEvent) => <EventRow event={event} now={now} />, [now]);
 
   return (
@@ -50,12 +51,10 @@ export function Inbox({ onShowRules }: { onShowRules: () => void }) {
       onRefresh={refreshInbox}
       hasAds
       header={
-        Boolean(query.data?.pages[0]?.items.length) && (
-          <>
-            <PushPermissionBanner />
-            <InboxHeader />
-          </>
-        )
+        <>
+          <PushPermissionBanner isListEmpty={!hasEvents} />
+          {hasEvents && <InboxHeader />}
+        </>
       }
       emptyState={
         <EmptyState

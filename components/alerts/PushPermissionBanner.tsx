@@ -6,11 +6,13 @@ import { usePushPermissionStore } from '@/stores/pushPermission';
 import { showErrorToast } from '@/stores/toast';
 
 /** Says why this phone gets no pushes, and offers the remedy. It is empty when it gets them. */
-export function PushPermissionBanner() {
+export function PushPermissionBanner({ isListEmpty }: { isListEmpty?: boolean }) {
   const { pushGateway, openSystemSettings } = useServices();
   const permission = usePushPermissionStore((state) => state.permission);
   const updatePermission = () => updatePushPermission(pushGateway);
 
+  // An empty list has its own call to action, so only a refusal is worth a banner there.
+  if (isListEmpty && permission !== 'denied') return null;
   switch (permission) {
     case 'granted':
       return null;

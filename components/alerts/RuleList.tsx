@@ -26,14 +26,14 @@ export function RuleList({ onAdd }: { onAdd: () => void }) {
       renderRow={renderRow}
       bottomPadding={FLOATING_BUTTON_CLEARANCE}
       header={
-        rules.length > 0 && (
-          <>
-            <PushPermissionBanner />
+        <>
+          <PushPermissionBanner isListEmpty={rules.length === 0} />
+          {rules.length > 0 && (
             <Text role="heading" variant="subheading" className="pl-0.5">
               {t('alerts.rules.enabledCount', { count, max: MAX_ENABLED_RULES })}
             </Text>
-          </>
-        )
+          )}
+        </>
       }
       emptyState={
         <EmptyState

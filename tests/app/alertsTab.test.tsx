@@ -25,6 +25,20 @@ beforeEach(() => {
   });
 });
 
+it.each([
+  ['rules', 'Add your first alert'],
+  ['inbox', 'Nothing here yet'],
+])('shows a denied permission above the empty %s view', async (view, emptyTitle) => {
+  usePushPermissionStore.setState({ permission: 'denied' });
+  api.routes['GET /alert-rules'] = createPage();
+  api.routes['GET /alert-events'] = createPage();
+
+  renderScreen(AlertsScreen, { isSignedIn: true, params: { view } });
+  await screen.findByText(emptyTitle);
+
+  expect(screen.getByText(/Notifications are off/)).toBeOnTheScreen();
+});
+
 describe('rules', () => {
   it('shows the type, server and maximum price of a rule', async () => {
     renderScreen(AlertsScreen, { isSignedIn: true });
