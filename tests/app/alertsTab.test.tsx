@@ -1,6 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { AlertsScreen } from '@/app/alerts/AlertsScreen';
+import { REQUEST_TIMEOUT_MS } from '@/lib/api/client';
 import { usePreferences } from '@/stores/preferences';
 import { usePushPermissionStore } from '@/stores/pushPermission';
 import { buildEvent, buildRule, createPushGateway } from '@/tests/support/alerts';
@@ -22,6 +23,20 @@ beforeEach(() => {
     'GET /alert-events': createPage(buildEvent()),
     'GET /alert-events/unread-count': { count: 1 },
   });
+});
+
+it.each([
+  ['rules', 'Add your first alert'],
+  ['inbox', 'Nothing here yet'],
+])('shows a denied permission above the empty %s view', async (view, emptyTitle) => {
+  usePushPermissionStore.setState({ permission: 'denied' });
+  api.routes['GET /alert-rules'] = createPage();
+  api.routes['GET /alert-events'] = createPage();
+
+  renderScreen(AlertsScreen, { isSignedIn: true, params: { view } });
+  await screen.findByText(emptyTitle);
+
+  expect(screen.getByText(/Notifications are off/)).toBeOnTheScreen();
 });
 
 describe('rules', () => {
@@ -73,6 +88,18 @@ describe('rules', () => {
 });
 
 describe('Inbox', () => {
+  it('marks the cached events as offline when their refetch times out', async () => {
+    renderScreen(AlertsScreen, INBOX);
+    await screen.findByText('Poring Card');
+    await userEvent.press(screen.getByRole('tab', { name: 'Rules' }));
+    api.delayMs = 60_000;
+
+    await userEvent.press(screen.getByRole('tab', { name: /^Inbox/ }));
+    await act(() => jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS));
+
+    expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  });
+
   it('clears the unread count with "Mark all read"', async () => {
     api.routes['POST /alert-events/mark-all-read'] = () =>
       (api.routes['GET /alert-events/unread-count'] = { count: 0 });
