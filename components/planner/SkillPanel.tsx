@@ -112,7 +112,7 @@ function PrerequisitesButtonOrBadge({ editor, isNarrow }: PanelPartProps) {
   if (lockedSkill) {
     return (
       <Button
-        isNarrow
+        isCompact
         variant="outline"
         label={t('planner.addPrerequisites', { cost })}
         onPress={() => applyAction({ type: 'addPrerequisites', skill: lockedSkill })}
