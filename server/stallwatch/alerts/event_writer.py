@@ -20,37 +20,49 @@ from stallwatch.signals import Channel, publish_signal
 USER_IDS_PER_SIGNAL = 200
 
 
-class NewEvent(NamedTuple):
-    user_id: UUID
+class EventContent(NamedTuple):
+    """What the events of one listing, line or recruit share among their recipients."""
+
     kind: AlertEventKind
     server: GameServer | None
     ref_type: AlertReferenceType
     ref_id: str
     title: str
     body: str
-    rule_id: UUID | None = None
     actor_id: UUID | None = None
     icon: str | None = None
     category: ItemCategory | None = None
 
 
+class NewEvent(NamedTuple):
+    user_id: UUID
+    rule_id: UUID | None
+    content: EventContent
+
+
 # The lock on devices holds off a concurrent sign-out. Outbox entries are locked in the order that
-# `outbox.record_push_results` uses, so the two cannot deadlock.
+# `outbox.record_push_results` uses, so the two cannot deadlock. Events are sorted so that
+# consecutive rows touch the same index pages.
 _STORE_EVENTS = text("""
     WITH inserted AS (
         INSERT INTO alert_events (
-            user_id, kind, server, ref_type, ref_id, title, body, rule_id, actor_id, icon, category,
-            id, created_at, read
+            id, created_at, read, user_id, rule_id,
+            kind, server, ref_type, ref_id, title, body, actor_id, icon, category
         )
-        SELECT event.*, gen_random_uuid(), :now, false
+        SELECT
+            gen_random_uuid(), :now, false, user_id, rule_id,
+            kind, server, ref_type, ref_id, title, body, actor_id, icon, category
         FROM unnest(
-            CAST(:user_id AS uuid[]), CAST(:kind AS text[]), CAST(:server AS text[]),
-            CAST(:ref_type AS text[]), CAST(:ref_id AS text[]), CAST(:title AS text[]),
-            CAST(:body AS text[]), CAST(:rule_id AS uuid[]), CAST(:actor_id AS uuid[]),
-            CAST(:icon AS text[]), CAST(:category AS text[])
-        ) AS event (
-            user_id, kind, server, ref_type, ref_id, title, body, rule_id, actor_id, icon, category
-        )
+            CAST(:user_id AS uuid[]), CAST(:rule_id AS uuid[]), CAST(:content_number AS int[])
+        ) AS event (user_id, rule_id, content_number)
+        JOIN unnest(
+            CAST(:kind AS text[]), CAST(:server AS text[]), CAST(:ref_type AS text[]),
+            CAST(:ref_id AS text[]), CAST(:title AS text[]), CAST(:body AS text[]),
+            CAST(:actor_id AS uuid[]), CAST(:icon AS text[]), CAST(:category AS text[])
+        ) WITH ORDINALITY AS content (
+            kind, server, ref_type, ref_id, title, body, actor_id, icon, category, content_number
+        ) USING (content_number)
+        ORDER BY user_id, rule_id
         ON CONFLICT DO NOTHING
         RETURNING id, user_id, rule_id
     ), batches AS (
@@ -86,11 +98,24 @@ async def store_events(session: AsyncSession, *, events: Sequence[NewEvent]) -> 
     if not events:
         return
     await session.execute(select(ALLOW_CACHED_PLANS))
-    arrays = dict(zip(NewEvent._fields, map(list, zip(*events, strict=True)), strict=True))
-    result = await session.scalars(_STORE_EVENTS, {**arrays, "now": get_current_time()})
+    result = await session.scalars(
+        _STORE_EVENTS, _build_arrays(events) | {"now": get_current_time()}
+    )
     if notified_user_ids := result.all():
         await publish_signal(session, Channel.PUSH_QUEUED)
         await publish_inbox_changed(session, user_ids=notified_user_ids)
+
+
+def _build_arrays(events: Sequence[NewEvent]) -> dict[str, object]:
+    """Return one array per column. Each distinct content is sent once, and numbered from 1."""
+    user_ids, rule_ids, contents = zip(*events, strict=True)
+    numbers = {content: number for number, content in enumerate(dict.fromkeys(contents), start=1)}
+    return {
+        "user_id": user_ids,
+        "rule_id": rule_ids,
+        "content_number": [numbers[content] for content in contents],
+        **dict(zip(EventContent._fields, zip(*numbers, strict=True), strict=True)),
+    }
 
 
 async def _lock_existing_rows(

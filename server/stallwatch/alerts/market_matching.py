@@ -6,7 +6,7 @@ from collections.abc import Iterator, Sequence
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.accounts.models import Locale
-from stallwatch.alerts.event_writer import NewEvent, store_events
+from stallwatch.alerts.event_writer import EventContent, NewEvent, store_events
 from stallwatch.alerts.messages import format_listing_body, format_listing_title
 from stallwatch.alerts.models import AlertEventKind, AlertReferenceType, AlertType
 from stallwatch.alerts.rule_lookup import CandidateRule, RuleLookup, load_rule_lookup
@@ -74,22 +74,39 @@ def _find_firing_rules(lookup: RuleLookup, candidate: ListingCandidate) -> list[
 
 
 def _build_listing_events(lookup: RuleLookup, candidate: ListingCandidate) -> Iterator[NewEvent]:
-    listing = candidate.listing
-    title = format_listing_title(listing)
-    bodies = {locale: format_listing_body(candidate, locale) for locale in Locale}
+    contents: dict[tuple[AlertType, Locale], EventContent] = {}
     for rule in _find_firing_rules(lookup, candidate):
-        yield NewEvent(
-            user_id=rule.user_id,
-            rule_id=rule.id,
-            kind=AlertEventKind(rule.type),
-            server=listing.server,
-            ref_type=AlertReferenceType.LISTING,
-            ref_id=listing.id,
-            icon=listing.icon,
-            category=listing.category,
-            title=title,
-            body=bodies[rule.locale],
-        )
+        key = rule.type, rule.locale
+        if key not in contents:
+            contents[key] = _describe_listing(candidate, *key)
+        yield NewEvent(rule.user_id, rule.id, contents[key])
+
+
+def _describe_listing(
+    candidate: ListingCandidate, rule_type: AlertType, locale: Locale
+) -> EventContent:
+    listing = candidate.listing
+    return EventContent(
+        kind=AlertEventKind(rule_type),
+        server=listing.server,
+        ref_type=AlertReferenceType.LISTING,
+        ref_id=listing.id,
+        icon=listing.icon,
+        category=listing.category,
+        title=format_listing_title(listing),
+        body=format_listing_body(candidate, locale),
+    )
+
+
+def _describe_megaphone(line: Megaphone) -> EventContent:
+    return EventContent(
+        kind=AlertEventKind.MEGAPHONE,
+        server=line.server,
+        ref_type=AlertReferenceType.MEGAPHONE,
+        ref_id=line.id,
+        title=line.character_name,
+        body=line.text,
+    )
 
 
 async def _match_megaphones(
@@ -102,16 +119,7 @@ async def _match_megaphones(
         normalized_texts=(line.normalized_text for line in lines),
     )
     return [
-        NewEvent(
-            user_id=rule.user_id,
-            rule_id=rule.id,
-            kind=AlertEventKind.MEGAPHONE,
-            server=server,
-            ref_type=AlertReferenceType.MEGAPHONE,
-            ref_id=line.id,
-            title=line.character_name,
-            body=line.text,
-        )
+        NewEvent(rule.user_id, rule.id, _describe_megaphone(line))
         for line in lines
         for rule in lookup.find_rules([line.normalized_text])
         if rule.active_since <= line.seen_at

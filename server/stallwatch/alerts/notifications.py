@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.accounts.authors import is_not_blocked
 from stallwatch.accounts.models import User
-from stallwatch.alerts.event_writer import NewEvent, store_events
+from stallwatch.alerts.event_writer import EventContent, NewEvent, store_events
 from stallwatch.alerts.messages import MESSAGES, Messages
 from stallwatch.alerts.models import AlertEventKind, AlertReferenceType
 from stallwatch.game_server import GameServer
@@ -109,8 +109,7 @@ async def _notify_user(
     )
     if locale is None:
         return
-    event = NewEvent(
-        user_id=recipient_id,
+    content = EventContent(
         actor_id=actor_id,
         kind=kind,
         server=server,
@@ -119,4 +118,4 @@ async def _notify_user(
         title=format_title(MESSAGES[locale]),
         body=body,
     )
-    await store_events(session, events=[event])
+    await store_events(session, events=[NewEvent(recipient_id, rule_id=None, content=content)])

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stallwatch.accounts.models import Block, Locale
-from stallwatch.alerts.event_writer import NewEvent, store_events
+from stallwatch.alerts.event_writer import EventContent, NewEvent, store_events
 from stallwatch.alerts.messages import MESSAGES
 from stallwatch.alerts.models import AlertEventKind, AlertReferenceType, AlertType
 from stallwatch.alerts.rule_lookup import load_rule_lookup
@@ -32,18 +32,20 @@ async def match_recruit(
     )
     blockers = select(Block.blocker_id).where(Block.blocked_id == author_id)
     skipped_user_ids = {author_id, *await session.scalars(blockers)}
-    events = [
-        NewEvent(
-            user_id=rule.user_id,
-            rule_id=rule.id,
+    contents = {
+        locale: EventContent(
             actor_id=author_id,
             kind=AlertEventKind.PARTY,
             server=server,
             ref_type=AlertReferenceType.RECRUIT,
             ref_id=str(recruit_id),
             title=title,
-            body=MESSAGES[rule.locale].recruit_body.format(purpose=purpose_labels[rule.locale]),
+            body=MESSAGES[locale].recruit_body.format(purpose=label),
         )
+        for locale, label in purpose_labels.items()
+    }
+    events = [
+        NewEvent(rule.user_id, rule.id, contents[rule.locale])
         for rule in lookup.find_rules(texts)
         if rule.user_id not in skipped_user_ids
     ]
