@@ -1,6 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import { ApiError } from '@/lib/api/errors';
+import { ApiError, hasErrorCode } from '@/lib/api/errors';
 import type { components, paths } from '@/lib/api/schema';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
@@ -59,12 +59,20 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         onAvailability(response.status < 500 && response.status !== 429);
       return response;
     } catch (error) {
-      if (error instanceof ApiError && error.code === 'network') onAvailability(false);
+      if (hasErrorCode(error, 'network')) onAvailability(false);
+      if (hasErrorCode(error, 'timeout')) handleTimeout(request);
       throw error;
     }
   }
 
-  return createClient<paths>({ baseUrl: url, fetch: sendRequest });
+  /** The health check tells one slow request from a server that no longer answers. */
+  function handleTimeout(request: Request): void {
+    if (request.url.endsWith('/health')) onAvailability(false);
+    else client.GET('/health').catch(() => {});
+  }
+
+  const client = createClient<paths>({ baseUrl: url, fetch: sendRequest });
+  return client;
 }
 
 /** Returns the data of a successful reply, or throws an `ApiError`. */

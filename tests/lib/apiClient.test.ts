@@ -11,7 +11,7 @@ function setUpClient() {
     onAvailability: jest.fn(),
   };
   const client = createApiClient(options);
-  return { api, options, getHealth: () => unwrapResponse(client.GET('/health')) };
+  return { api, client, options, getHealth: () => unwrapResponse(client.GET('/health')) };
 }
 
 afterEach(() => jest.useRealTimers());
@@ -61,6 +61,27 @@ it('times out after 10 seconds', async () => {
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
   expect(await failure).toMatchObject({ code: 'timeout' });
+});
+
+describe('after a search times out', () => {
+  async function timeOutSearch({ healthDelayMs }: { healthDelayMs: number }) {
+    jest.useFakeTimers();
+    const { api, client, options } = setUpClient();
+    api.delayMs = 60_000;
+    client.GET('/listings', { params: { query: { server: 'RO' } } }).catch(() => {});
+    await jest.advanceTimersByTimeAsync(1);
+    api.delayMs = healthDelayMs;
+    await jest.advanceTimersByTimeAsync(2 * REQUEST_TIMEOUT_MS);
+    return options.onAvailability.mock.calls;
+  }
+
+  it('reports the server as available if the health check answers', async () => {
+    expect(await timeOutSearch({ healthDelayMs: 0 })).toEqual([[true]]);
+  });
+
+  it('reports the server as unavailable if the health check times out too', async () => {
+    expect(await timeOutSearch({ healthDelayMs: 60_000 })).toEqual([[false]]);
+  });
 });
 
 it('rounds the wait of a rate limit up', () => {
