@@ -1,4 +1,4 @@
-/** The numbers in deep links, which are held to the ranges that the API accepts. */
+/** The ids and numbers in deep links, which are held to the ranges that the API accepts. */
 
 import { MAX_REFINE } from '@/lib/market/searchFilters';
 import { MAX_PRICE } from '@/lib/priceParser';
@@ -8,6 +8,9 @@ const MAX_PERCENT = 99;
 
 /** A path segment. A link with any other item id opens no screen. */
 export const ITEM_ID_SEGMENT = ':itemId([1-9]\\d{0,8})';
+
+/** Constrains the path parameter before it, as in `:postId${UUID_PATTERN}`. */
+export const UUID_PATTERN = '([0-9a-fA-F]{8}-[0-9a-fA-F-]{27})';
 
 /** The parser returns undefined, which omits the parameter, for any other text. */
 function createIntegerParser(min: number, max: number): (text: string) => number | undefined {

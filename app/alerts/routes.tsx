@@ -8,6 +8,7 @@ import {
   parsePercentParameter,
   parsePriceParameter,
   parseRefineParameter,
+  UUID_PATTERN,
 } from '@/lib/linkParameters';
 
 export type AlertsParamList = {
@@ -39,5 +40,5 @@ export const ALERTS_PATHS: ScreenPaths = {
       minDiscountPercent: parsePercentParameter,
     },
   },
-  AlertEvent: 'alerts/events/:eventId',
+  AlertEvent: `alerts/events/:eventId${UUID_PATTERN}`,
 };

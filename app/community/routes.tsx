@@ -6,6 +6,7 @@ import { Stack, type ScreenPaths } from '@/app/navigation/stack';
 import { renderMemberLayout } from '@/components/community/MemberGate';
 import type { Board } from '@/lib/community/types';
 import { parseGameServer, type GameServer } from '@/lib/gameServer';
+import { UUID_PATTERN } from '@/lib/linkParameters';
 
 export type CommunityParamList = {
   PostDetail: { postId: string };
@@ -26,7 +27,7 @@ export const communityScreens = (
 );
 
 export const COMMUNITY_PATHS: ScreenPaths = {
-  PostDetail: 'posts/:postId',
+  PostDetail: `posts/:postId${UUID_PATTERN}`,
   Compose: { path: 'compose/:board(free|tips|scam)', parse: { server: parseGameServer } },
   NameCheck: { path: 'name-check', parse: { server: parseGameServer } },
 };

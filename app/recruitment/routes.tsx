@@ -3,6 +3,7 @@ import { MyRecruitsScreen } from '@/app/recruitment/MyRecruitsScreen';
 import { RecruitDetailScreen } from '@/app/recruitment/RecruitDetailScreen';
 import { RecruitEditorScreen } from '@/app/recruitment/RecruitEditorScreen';
 import { renderMemberLayout } from '@/components/community/MemberGate';
+import { UUID_PATTERN } from '@/lib/linkParameters';
 
 export type RecruitmentParamList = {
   RecruitDetail: { recruitId: string };
@@ -27,7 +28,7 @@ export const recruitmentScreens = (
 );
 
 export const RECRUITMENT_PATHS: ScreenPaths = {
-  RecruitDetail: 'recruits/:recruitId',
+  RecruitDetail: `recruits/:recruitId${UUID_PATTERN}`,
   RecruitEditor: 'recruits/new',
   MyRecruits: 'recruits/mine',
 };

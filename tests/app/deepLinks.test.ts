@@ -2,11 +2,20 @@ import { getStateFromPath } from '@react-navigation/native';
 
 import { ALERTS_PATHS } from '@/app/alerts/routes';
 import { CATALOG_PATHS } from '@/app/catalog/routes';
+import { COMMUNITY_PATHS } from '@/app/community/routes';
 import { MARKET_PATHS } from '@/app/market/routes';
 import { PRICES_PATHS } from '@/app/prices/routes';
+import { RECRUITMENT_PATHS } from '@/app/recruitment/routes';
 
 function getLinkedRoute(path: string) {
-  const screens = { ...ALERTS_PATHS, ...CATALOG_PATHS, ...MARKET_PATHS, ...PRICES_PATHS };
+  const screens = {
+    ...ALERTS_PATHS,
+    ...CATALOG_PATHS,
+    ...COMMUNITY_PATHS,
+    ...MARKET_PATHS,
+    ...PRICES_PATHS,
+    ...RECRUITMENT_PATHS,
+  };
   return getStateFromPath(path, { screens })?.routes[0];
 }
 
@@ -42,4 +51,16 @@ it.each([
   ['alerts/editor?itemId=x&maxPrice=-5&minRefine=7&minDiscountPercent=100', { minRefine: 7 }],
 ])('opens %s without its invalid numbers', (path, expectedParams) => {
   expect(getLinkedRoute(path)?.params).toEqual(expectedParams);
+});
+
+describe.each(['posts', 'recruits', 'alerts/events'])('a link to %s', (prefix) => {
+  const id = '6f1d2c3e-0a4b-4c5d-8e6f-708192a3b4c5';
+
+  it('passes its id to the screen', () => {
+    expect(Object.values(getLinkedRoute(`${prefix}/${id}`)?.params ?? {})).toEqual([id]);
+  });
+
+  it('opens no screen when its id is cut off', () => {
+    expect(getLinkedRoute(`${prefix}/${id.slice(0, 20)}`)).toBeUndefined();
+  });
 });
