@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useUpdateAccount } from '@/hooks/useAccount';
+import { useLateErrorToast } from '@/hooks/useLateErrorToast';
 import { validateNickname } from '@/lib/account/validation';
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import { t } from '@/lib/i18n';
@@ -15,6 +16,7 @@ export interface NicknameForm {
 
 export function useNicknameForm(initialNickname: string, onSaved: () => void): NicknameForm {
   const update = useUpdateAccount();
+  const watchRequest = useLateErrorToast();
   const [nickname, setNickname] = useState(initialNickname);
   const [error, setError] = useState<string>();
 
@@ -35,7 +37,8 @@ export function useNicknameForm(initialNickname: string, onSaved: () => void): N
     saveNickname() {
       const message = validateNickname(nickname);
       setError(message);
-      if (!message) update.mutate({ nickname }, { onSuccess: onSaved, onError: showFailure });
+      if (message) return;
+      watchRequest(update.mutateAsync({ nickname }, { onSuccess: onSaved, onError: showFailure }));
     },
   };
 }

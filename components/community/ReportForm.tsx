@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { OptionList } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
 import { useCanWrite } from '@/hooks/useCanWrite';
+import { useLateErrorToast } from '@/hooks/useLateErrorToast';
 import { useCreateReport } from '@/hooks/useReporting';
 import { getErrorMessage } from '@/lib/api/errors';
 import { REPORT_REASONS, type ContentTarget, type ReportReason } from '@/lib/community/types';
@@ -15,6 +16,7 @@ import { t } from '@/lib/i18n';
 export function ReportForm({ target, onDone }: { target: ContentTarget; onDone: () => void }) {
   const [reason, setReason] = useState<ReportReason>();
   const createReport = useCreateReport(target);
+  const watchRequest = useLateErrorToast();
   const canWrite = useCanWrite();
 
   if (createReport.isSuccess) {
@@ -43,7 +45,7 @@ export function ReportForm({ target, onDone }: { target: ContentTarget; onDone: 
         label={t('community.report.send')}
         disabled={!reason || !canWrite}
         isLoading={createReport.isPending}
-        onPress={() => reason && createReport.mutate(reason)}
+        onPress={() => reason && watchRequest(createReport.mutateAsync(reason))}
       />
     </>
   );

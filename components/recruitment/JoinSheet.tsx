@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useCanWrite } from '@/hooks/useCanWrite';
+import { useLateErrorToast } from '@/hooks/useLateErrorToast';
 import { useRequestToJoin } from '@/hooks/useRecruits';
 import { getErrorMessage } from '@/lib/api/errors';
 import { t } from '@/lib/i18n';
@@ -13,13 +14,15 @@ import { validateCharacterName } from '@/lib/recruitment/recruitForm';
 export function JoinSheet({ recruitId, onClose }: { recruitId: string; onClose: () => void }) {
   const canWrite = useCanWrite();
   const request = useRequestToJoin(recruitId);
+  const watchRequest = useLateErrorToast();
   const [characterName, setCharacterName] = useState('');
   const [error, setError] = useState<string>();
 
   function sendRequest(): void {
     const message = validateCharacterName(characterName);
     setError(message);
-    if (!message && !request.isPending) request.mutate(characterName, { onSuccess: onClose });
+    if (message || request.isPending) return;
+    watchRequest(request.mutateAsync(characterName, { onSuccess: onClose }));
   }
 
   return (

@@ -3,10 +3,12 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { AccountScreen } from '@/app/account/AccountScreen';
 import { NotificationSettingsScreen } from '@/app/account/NotificationSettingsScreen';
 import { SignInScreen } from '@/app/account/SignInScreen';
+import { NicknameSheet } from '@/components/account/NicknameSheet';
+import { useConnectionStore } from '@/stores/connection';
 import { getSessionToken } from '@/stores/session';
 import { buildAccount } from '@/tests/support/accounts';
 import { createErrorReply, installFakeApi, type FakeApi } from '@/tests/support/fakeApi';
-import { renderScreen } from '@/tests/support/renderScreen';
+import { renderScreen, waitForPendingUpdates } from '@/tests/support/renderScreen';
 
 let api: FakeApi;
 
@@ -47,6 +49,12 @@ describe('sign-in', () => {
     await waitFor(() => expect(hasGoneBack()).toBe(true));
     expect(listBodies('POST /auth/tokens')).toMatchObject([{ code: '482913' }]);
     expect(services.tokenStore.setToken).toHaveBeenCalledWith('new-token');
+  });
+
+  it('closes when a link opens it for a member', async () => {
+    const { hasGoneBack } = renderScreen(SignInScreen, { isSignedIn: true });
+
+    await waitFor(() => expect(hasGoneBack()).toBe(true));
   });
 
   it('reports a mail failure and keeps the address', async () => {
@@ -135,4 +143,15 @@ it('turns a notification switch back when saving fails', async () => {
 
   await screen.findByText(/having trouble/);
   expect(await screen.findByRole('switch', { name: 'Comments', checked: true })).toBeOnTheScreen();
+});
+
+it('disables an open nickname sheet while offline', async () => {
+  renderScreen(() => <NicknameSheet nickname="Mirelle" onClose={jest.fn()} />, {
+    isSignedIn: true,
+  });
+  await waitForPendingUpdates();
+
+  act(() => useConnectionStore.setState({ hasNetwork: false }));
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });

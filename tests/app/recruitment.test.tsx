@@ -47,6 +47,18 @@ it('disables "Request to join" while offline', async () => {
   expect(screen.getByRole('button', { name: 'Request to join' })).toBeDisabled();
 });
 
+it('reports a join request that fails after its sheet was closed', async () => {
+  api.routes['POST /recruits/recruit-1/join-requests'] = createErrorReply(409, 'recruit_full');
+  renderScreen(RecruitDetailScreen, DETAIL_OPTIONS);
+  fireEvent.press(await screen.findByRole('button', { name: 'Request to join' }));
+  fireEvent.changeText(screen.getByLabelText('Your character'), 'Kestrel');
+  fireEvent.press(screen.getByRole('button', { name: 'Send request' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByText('The last slot was just taken.')).toBeOnTheScreen();
+});
+
 it('shows the full state after an accept loses the last slot', async () => {
   api.routes['GET /recruits/recruit-1'] = OWN_RECRUIT;
   api.routes['PATCH /join-requests/request-1'] = createErrorReply(409, 'recruit_full');
