@@ -1,4 +1,4 @@
-/** The ids and numbers in deep links, which are held to the ranges that the API accepts. */
+/** The parameters of deep links, which are held to the values that screens and the API accept. */
 
 import { MAX_REFINE } from '@/lib/market/searchFilters';
 import { MAX_PRICE } from '@/lib/priceParser';
@@ -24,3 +24,11 @@ export const parseItemIdParameter = createIntegerParser(1, MAX_ITEM_ID);
 export const parsePercentParameter = createIntegerParser(1, MAX_PERCENT);
 export const parsePriceParameter = createIntegerParser(1, MAX_PRICE);
 export const parseRefineParameter = createIntegerParser(0, MAX_REFINE);
+
+/** Keeps the last value of each query parameter. A repeated one would reach a screen as an array. */
+export function removeRepeatedParameters(path: string): string {
+  return path.replace(/\?(.*)/, (_match, query: string) => {
+    const pairsByName = new Map(query.split('&').map((pair) => [pair.split('=')[0], pair]));
+    return `?${[...pairsByName.values()].join('&')}`;
+  });
+}

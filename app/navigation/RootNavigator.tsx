@@ -3,57 +3,28 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
-  type LinkingOptions,
   type Theme,
 } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { ACCOUNT_PATHS, accountScreens } from '@/app/account/routes';
-import { ALERTS_PATHS, alertsScreens } from '@/app/alerts/routes';
-import { CATALOG_PATHS, catalogScreens } from '@/app/catalog/routes';
-import { COMMUNITY_PATHS, communityScreens } from '@/app/community/routes';
-import { MARKET_PATHS, marketScreens } from '@/app/market/routes';
-import { MODERATION_PATHS, moderationScreens } from '@/app/moderation/routes';
-import { OUTFITS_PATHS, outfitsScreens } from '@/app/outfits/routes';
-import { PLANNER_PATHS, plannerScreens } from '@/app/planner/routes';
-import { PRICES_PATHS, pricesScreens } from '@/app/prices/routes';
-import { RECRUITMENT_PATHS, recruitmentScreens } from '@/app/recruitment/routes';
+import { accountScreens } from '@/app/account/routes';
+import { alertsScreens } from '@/app/alerts/routes';
+import { catalogScreens } from '@/app/catalog/routes';
+import { communityScreens } from '@/app/community/routes';
+import { marketScreens } from '@/app/market/routes';
+import { moderationScreens } from '@/app/moderation/routes';
+import { outfitsScreens } from '@/app/outfits/routes';
+import { plannerScreens } from '@/app/planner/routes';
+import { pricesScreens } from '@/app/prices/routes';
+import { recruitmentScreens } from '@/app/recruitment/routes';
 import { AccountBoundary } from '@/app/navigation/AccountBoundary';
 import { HomeTabs } from '@/app/navigation/HomeTabs';
+import { LINKING } from '@/app/navigation/linking';
 import { Stack, type RootStackParamList } from '@/app/navigation/stack';
 import { FONT_FAMILIES, THEME_COLORS } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import { useTheme, type ColorScheme } from '@/hooks/useTheme';
 import { sessionEndEmitter } from '@/stores/session';
-
-const LINKING: LinkingOptions<RootStackParamList> = {
-  prefixes: ['stallwatch://'],
-  config: {
-    // A linked screen opens over Home, so Back always has somewhere to go.
-    initialRouteName: 'Home',
-    screens: {
-      Home: {
-        screens: {
-          Market: '',
-          Alerts: 'alerts',
-          Database: 'database',
-          Community: 'community',
-          Tools: 'tools',
-        },
-      },
-      ...ACCOUNT_PATHS,
-      ...ALERTS_PATHS,
-      ...CATALOG_PATHS,
-      ...COMMUNITY_PATHS,
-      ...MARKET_PATHS,
-      ...MODERATION_PATHS,
-      ...OUTFITS_PATHS,
-      ...PLANNER_PATHS,
-      ...PRICES_PATHS,
-      ...RECRUITMENT_PATHS,
-    },
-  },
-};
 
 const navigationRef = createNavigationContainerRef<RootStackParamList>();
 

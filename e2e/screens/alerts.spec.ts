@@ -117,6 +117,11 @@ test('alert editor', async ({ page }) => {
   await saveButton.click();
   await captureWhenShown(page, t('alerts.editor.saveDisabled'), 'editor-limit');
 
+  await createRule(user, { keyword: 'Elunium', enabled: false });
+  await page.goto('/alerts/editor?type=listing&server=RoZ&keyword=Elunium');
+  await saveButton.click();
+  await captureWhenShown(page, t('alerts.editor.duplicateDisabled'), 'editor-duplicate');
+
   await page.goto(`/alerts/editor?ruleId=${items[0]?.id}`);
   await expect(saveButton).toBeVisible();
   await goOffline(page);

@@ -1,22 +1,7 @@
-import { getStateFromPath } from '@react-navigation/native';
-
-import { ALERTS_PATHS } from '@/app/alerts/routes';
-import { CATALOG_PATHS } from '@/app/catalog/routes';
-import { COMMUNITY_PATHS } from '@/app/community/routes';
-import { MARKET_PATHS } from '@/app/market/routes';
-import { PRICES_PATHS } from '@/app/prices/routes';
-import { RECRUITMENT_PATHS } from '@/app/recruitment/routes';
+import { LINKING } from '@/app/navigation/linking';
 
 function getLinkedRoute(path: string) {
-  const screens = {
-    ...ALERTS_PATHS,
-    ...CATALOG_PATHS,
-    ...COMMUNITY_PATHS,
-    ...MARKET_PATHS,
-    ...PRICES_PATHS,
-    ...RECRUITMENT_PATHS,
-  };
-  return getStateFromPath(path, { screens })?.routes[0];
+  return LINKING.getStateFromPath?.(path, LINKING.config)?.routes.at(-1);
 }
 
 it.each([
@@ -63,4 +48,10 @@ describe.each(['posts', 'recruits', 'alerts/events'])('a link to %s', (prefix) =
   it('opens no screen when its id is cut off', () => {
     expect(getLinkedRoute(`${prefix}/${id.slice(0, 20)}`)).toBeUndefined();
   });
+});
+
+it('keeps the last value of a repeated parameter', () => {
+  const route = getLinkedRoute('name-check?name=Kestrel&server=RO&name=Mirelle');
+
+  expect(route?.params).toEqual({ name: 'Mirelle', server: 'RO' });
 });
