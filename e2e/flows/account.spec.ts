@@ -10,6 +10,8 @@ import { getButton, saveNewBuild, tapSkill } from '@/e2e/support/skillSimulator'
 import { expect, test } from '@/e2e/support/test';
 
 const GUEST_TITLE = 'You are browsing as a guest';
+// No stall sells it, so the first crawl fires no rule and puts no push over the screen.
+const KEYWORD = 'Moonglass Lantern';
 
 async function openAlertsTab(page: Page): Promise<void> {
   await getButton(page, 'Back').click();
@@ -18,7 +20,7 @@ async function openAlertsTab(page: Page): Promise<void> {
 
 test('acceptance check 12: Data deletion', async ({ page }) => {
   const user = await createUser();
-  await createRule(user, { keyword: 'Angel Wing' });
+  await createRule(user, { keyword: KEYWORD });
   await storeSession(page, user);
   await storePushPermission(page, 'granted');
   await page.goto('/skill-simulator');
@@ -28,7 +30,7 @@ test('acceptance check 12: Data deletion', async ({ page }) => {
     .poll(async () => (await unwrapResponse(user.api.GET('/skill-builds'))).items.length)
     .toBe(1);
   await page.goto('/alerts');
-  await expect(page.getByText('Angel Wing')).toBeVisible();
+  await expect(page.getByText(KEYWORD)).toBeVisible();
 
   await getButton(page, 'Account').click();
   await getButton(page, 'Delete my data').click();
@@ -43,7 +45,7 @@ test('acceptance check 12: Data deletion', async ({ page }) => {
   await page.goto('/skill-builds');
   await expect(page.getByRole('heading', { name: 'No builds yet' })).toBeVisible();
   const storedText = await page.evaluate(() => JSON.stringify(localStorage));
-  expect(storedText).not.toMatch(new RegExp(`${user.id}|Angel Wing|Bash build`));
+  expect(storedText).not.toMatch(new RegExp(`${user.id}|${KEYWORD}|Bash build`));
 });
 
 test('a new user types the code after a wrong try and picks a nickname', async ({ page }) => {
@@ -85,11 +87,11 @@ test('tapping a later code cell focuses the first empty one', async ({ page }) =
 
 test('signing out revokes the token and hides the data from the next account', async ({ page }) => {
   const user = await createUser();
-  await createRule(user, { keyword: 'Angel Wing' });
+  await createRule(user, { keyword: KEYWORD });
   await storeSession(page, user);
   await storePushPermission(page, 'granted');
   await page.goto('/alerts');
-  await expect(page.getByText('Angel Wing')).toBeVisible();
+  await expect(page.getByText(KEYWORD)).toBeVisible();
 
   await getButton(page, 'Account').click();
   await getButton(page, 'Sign out').click();
@@ -101,7 +103,7 @@ test('signing out revokes the token and hides the data from the next account', a
   await openAlertsTab(page);
 
   await expect(page.getByRole('heading', { name: 'Alerts' })).toBeVisible();
-  await expect(page.getByText('Angel Wing')).toBeHidden();
+  await expect(page.getByText(KEYWORD)).toBeHidden();
   expect((await user.api.GET('/me')).response.status).toBe(401);
 });
 
@@ -133,10 +135,10 @@ test('an open alert is hidden from another account that signs in after an expiry
   page,
 }) => {
   const user = await createUser();
-  const rule = await createRule(user, { keyword: 'Ghostring Card' });
+  const rule = await createRule(user, { keyword: KEYWORD });
   await storeSession(page, user);
   await page.goto(`/alerts/editor?ruleId=${rule.id}`);
-  await expect(page.getByLabel('Keyword')).toHaveValue('Ghostring Card');
+  await expect(page.getByLabel('Keyword')).toHaveValue(KEYWORD);
 
   await unwrapResponse(user.api.DELETE('/auth/tokens/current'));
   await signInThroughScreen(page);
